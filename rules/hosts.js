@@ -1,0 +1,3 @@
+const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i;
+
+export const isLoopbackHost = (host) => LOOPBACK_HOST_PATTERN.test(host);

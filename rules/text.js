@@ -1,0 +1,13 @@
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export const sliceText = (text, maxLength) =>
+  text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+
+/** Returns the start of `text` on one line, with an ellipsis if it was cut. */
+export function createExcerpt(text, maxLength = 140) {
+  const singleLine = text.replace(/\s+/g, ' ').trim();
+  return singleLine.length <= maxLength ? singleLine : `${sliceText(singleLine, maxLength - 1)}…`;
+}
+
+/** Returns "1 file" or "3 files". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

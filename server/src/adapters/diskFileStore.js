@@ -1,0 +1,27 @@
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+export function createDiskFileStore(rootDirectory) {
+  const getPath = (storageKey) => join(rootDirectory, storageKey.slice(0, 2), storageKey);
+
+  return {
+    /** Resolves once `content`, an async iterable of Buffers, is durable on disk. */
+    async writeFile(storageKey, content) {
+      const path = getPath(storageKey);
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      try {
+        await writeFile(path, content, { flag: 'wx', mode: 0o600, flush: true });
+      } catch (error) {
+        await rm(path, { force: true });
+        throw error;
+      }
+    },
+
+    async openFile(storageKey) {
+      const handle = await open(getPath(storageKey));
+      return handle.createReadStream();
+    },
+
+    deleteFile: (storageKey) => rm(getPath(storageKey), { force: true }),
+  };
+}

@@ -1,0 +1,31 @@
+import { isLoopbackHost } from '@intray/rules/hosts.js';
+import { SECOND_MS } from '@intray/rules/limits.js';
+import nodemailer from 'nodemailer';
+
+const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const SOCKET_TIMEOUT_MS = 60 * SECOND_MS;
+
+export function createSmtpMailer(smtpUrl) {
+  const url = new URL(smtpUrl);
+  const isLoopback = isLoopbackHost(url.hostname);
+  const transport = nodemailer.createTransport({
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: Number(url.port) || undefined,
+    secure: url.protocol === 'smtps:',
+    auth: url.username
+      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
+      : undefined,
+    requireTLS: !isLoopback,
+    ignoreTLS: isLoopback,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: SOCKET_TIMEOUT_MS,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+
+  return {
+    /** Sends a nodemailer message. Resolves even if only some recipients were accepted. */
+    sendMessage: (message) => transport.sendMail(message),
+  };
+}

@@ -1,0 +1,14 @@
+import { getDirectory } from './directory.js';
+
+export { createCompany } from './createCompany.js';
+
+export const orgFeature = {
+  routes: [
+    {
+      method: 'GET',
+      url: '/org',
+      summary: 'All units and members of my company',
+      handle: ({ context, member }) => getDirectory(context, member),
+    },
+  ],
+};

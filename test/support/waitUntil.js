@@ -1,0 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/** Polls `getValue` until it returns a truthy value, and resolves to that value. */
+export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Condition not met within timeoutMs=${timeoutMs}: ${getValue}`);
+}

@@ -30,7 +30,7 @@ const VALUE_PARSERS = {
 
 export const FORM_FIELD_TYPES = Object.keys(VALUE_PARSERS);
 
-const formFieldSchema = yup.object({
+export const formFieldSchema = yup.object({
   key: yup
     .string()
     .required()
@@ -89,3 +89,12 @@ export function formatFormValue(field, value) {
   if (field.type === 'yesNo') return value ? 'Yes' : 'No';
   return value;
 }
+
+/** A schema for typed values that reports each field's error at `values.<key>`, for the app's forms. */
+export const createFormValuesSchema = (fields) =>
+  formValuesSchema.test('form-values', (inputs, { path, createError }) => {
+    const errors = Object.entries(parseFormValues(fields, inputs).errors).map(([key, message]) =>
+      createError({ path: `${path}.${key}`, message: () => message }),
+    );
+    return errors.length === 0 || new yup.ValidationError(errors);
+  });

@@ -1,2 +1,2 @@
 export const SEARCH_MODULES = ['mail', 'report', 'approval', 'chat', 'note', 'project', 'archive'];
-export const NOTIFICATION_MODULES = [...SEARCH_MODULES, 'mention'];
+export const NOTIFICATION_MODULES = ['mention', ...SEARCH_MODULES];

@@ -6,6 +6,7 @@ import {
   DEFAULT_PAGE_SIZE,
   MAX_COMMENT_LENGTH,
   MAX_FILES_PER_ITEM,
+  MAX_NAME_LENGTH,
   MAX_PAGE_SIZE,
   MAX_RECIPIENT_COUNT,
 } from './limits.js';
@@ -106,4 +107,8 @@ export const commentSchema = yup.object({
   id: idSchema,
   text: createTextSchema(MAX_COMMENT_LENGTH, 'Write a comment'),
   mentionIds: memberIdsSchema.default(() => []),
+});
+
+export const nameInputSchema = yup.object({
+  name: createLineSchema(MAX_NAME_LENGTH).required('Enter a name'),
 });

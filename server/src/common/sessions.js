@@ -24,6 +24,7 @@ export async function createSession(context, memberId) {
 
 /** Returns the member whose session `token` is and resets its idle timeout, or throws a 401. */
 export async function authenticateToken(context, token = '') {
+  const now = context.clock.now();
   const member = await context.db.queryRow(sql`
     SELECT m.id, m.company_id, m.name, m.email, m.role, m.unit_id, m.must_change_password,
       s.token_hash, s.last_used_at
@@ -32,7 +33,6 @@ export async function authenticateToken(context, token = '') {
       AND m.active`);
   if (!member) throw new ApiError(401, ERROR_CODES.unauthenticated, 'Sign in again to continue');
 
-  const now = context.clock.now();
   if (now - member.lastUsedAt >= LAST_USED_RESOLUTION_MS) {
     await context.db.execute(sql`
       UPDATE sessions SET last_used_at = ${now} WHERE token_hash = ${member.tokenHash}`);

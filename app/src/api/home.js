@@ -1,0 +1,5 @@
+import { http } from './client';
+
+export const homeApi = {
+  getSummary: () => http.get('/home'),
+};

@@ -1,0 +1,5 @@
+import { http } from './client';
+
+export const orgApi = {
+  getDirectory: () => http.get('/org'),
+};

@@ -1,0 +1,25 @@
+import { runAfterModalCloses } from '../../utils/modals';
+import ListRow from './ListRow';
+import Sheet from './Sheet';
+
+/** A menu of `actions`: `{label, subtitle, icon, tone, onPress}`. Falsy entries are skipped. */
+const ActionSheet = ({ title, subtitle, actions, onClose }) => (
+  <Sheet title={title} subtitle={subtitle} onClose={onClose} isPadded={false}>
+    {actions.filter(Boolean).map((action, index) => (
+      <ListRow
+        key={index}
+        title={action.label}
+        subtitle={action.subtitle}
+        icon={action.icon}
+        tone={action.tone}
+        trailing={null}
+        onPress={() => {
+          onClose();
+          runAfterModalCloses(action.onPress);
+        }}
+      />
+    ))}
+  </Sheet>
+);
+
+export default ActionSheet;

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import AppButton from './AppButton';
+import AppText from './AppText';
+import Icon from './Icon';
+
+// Clears the tab bar and a screen's footer.
+const BOTTOM_MARGIN = 84;
+
+const ToastHost = () => (
+  <Toast
+    config={TOAST_CONFIG}
+    type="app"
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_MARGIN}
+    keyboardOffset={0}
+  />
+);
+
+const ToastCard = ({ message, icon, tone, action, onHide }) => (
+  <View
+    role="alert"
+    className="min-h-12 w-[92%] max-w-md flex-row items-center gap-3 rounded-xl border border-line bg-card pl-4 shadow-soft dark:border-secondary dark:bg-card-dark"
+  >
+    <Icon name={icon} tone={tone} />
+    <AppText variant="label" tone="title" numberOfLines={4} className="flex-1 py-3 pr-2">
+      {message}
+    </AppText>
+    {action ? (
+      <AppButton
+        variant="text"
+        label={action.label}
+        onPress={() => {
+          onHide();
+          action.onPress();
+        }}
+      />
+    ) : null}
+  </View>
+);
+
+const TOAST_CONFIG = {
+  app: ({ isVisible, props, hide }) => (isVisible ? <ToastCard {...props} onHide={hide} /> : null),
+};
+
+export default ToastHost;

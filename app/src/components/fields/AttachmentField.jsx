@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { releaseAttachments, uploadAttachment, useUploadStatusStore } from '../../services/uploads';
+import { useIsOnline } from '../../store/connectionStore';
+import { getErrorMessage, isConnectionError } from '../../utils/errors';
+import AppButton from '../common/AppButton';
+import IconButton from '../common/IconButton';
+import ProgressBar from '../common/ProgressBar';
+import FileRow from '../files/FileRow';
+import FileSourceSheet from '../files/FileSourceSheet';
+import FieldFrame from './FieldFrame';
+
+/** Files from the camera, album or file picker. `uploadAttachments(value)` gives their ids. */
+const AttachmentField = ({ control, name = 'attachments' }) => {
+  const { field, fieldState } = useController({ control, name });
+  const [isPicking, setIsPicking] = useState(false);
+
+  function removeAttachment(index) {
+    releaseAttachments([field.value[index]]);
+    field.onChange(field.value.filter((_, position) => position !== index));
+  }
+
+  return (
+    <FieldFrame error={fieldState.error}>
+      {field.value.map((attachment, index) => (
+        <UploadingFileRow
+          key={attachment.localId ?? attachment.id}
+          attachment={attachment}
+          onRemove={() => removeAttachment(index)}
+        />
+      ))}
+      <AppButton
+        variant="outline"
+        icon="paperclip"
+        label="Attach files or photos"
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking ? (
+        <FileSourceSheet
+          attachedCount={field.value.length}
+          onPick={(files) => field.onChange([...field.value, ...files])}
+          onClose={() => setIsPicking(false)}
+        />
+      ) : null}
+    </FieldFrame>
+  );
+};
+
+const UploadingFileRow = ({ attachment, onRemove }) => {
+  const { id, localId, name, mime } = attachment;
+  const isOnline = useIsOnline();
+  const status = useUploadStatusStore((statuses) => statuses[localId]);
+
+  // A failure is shown through `status`, and sending tries again.
+  useEffect(() => {
+    uploadAttachment({ id, localId, name, mime }).catch(() => {});
+  }, [id, localId, name, mime, isOnline]);
+
+  return (
+    <View className="rounded-xl border border-line bg-card dark:border-line-dark dark:bg-card-dark">
+      <FileRow
+        file={attachment}
+        note={status?.error && describeUploadError(status.error)}
+        accessory={
+          <IconButton variant="plain" icon="close" label={`Remove ${name}`} onPress={onRemove} />
+        }
+      />
+      {status?.progress === undefined ? null : (
+        <View className="px-4 pb-3">
+          <ProgressBar label={`Uploading ${name}`} percent={status.progress * 100} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const describeUploadError = (error) =>
+  isConnectionError(error) ? 'Uploads when you are online' : getErrorMessage(error);
+
+export default AttachmentField;

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { MODULE_SHORTCUTS } from '../../constants/modules';
+import { openTabScreen } from '../../services/navigation';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import CountBadge from '../common/CountBadge';
+import IconTile from '../common/IconTile';
+import Touchable from '../common/Touchable';
+
+const ModuleGrid = ({ summary }) => (
+  <Card isPadded={false} className="flex-row flex-wrap py-2">
+    {MODULE_SHORTCUTS.map(({ label, icon, tone, screen, countKey }) => (
+      <Touchable
+        key={screen}
+        aria-label={summary[countKey] > 0 ? `${label}, ${summary[countKey]} waiting` : label}
+        onPress={() => openTabScreen(screen)}
+        className="w-1/4 items-center gap-1.5 py-3"
+      >
+        <View>
+          <IconTile icon={icon} tone={tone} size="medium" />
+          <CountBadge count={summary[countKey]} className="absolute -right-2 -top-1" />
+        </View>
+        <AppText variant="meta" tone="label" className="text-center">
+          {label}
+        </AppText>
+      </Touchable>
+    ))}
+  </Card>
+);
+
+export default ModuleGrid;

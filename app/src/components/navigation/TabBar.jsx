@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import { MODULE_SHORTCUTS, TABS } from '../../constants/modules';
+import { openTabScreen } from '../../services/navigation';
+import { useHomeValue } from '../../store/homeStore';
+import AppText from '../common/AppText';
+import CountBadge from '../common/CountBadge';
+import Icon from '../common/Icon';
+import Touchable from '../common/Touchable';
+
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+/** The five tabs: a bar at the bottom, or with `isRail` a rail at the left. */
+const TabBar = ({ activeScreen, isRail, insets }) => {
+  const isModuleOpen = MODULE_SHORTCUTS.some(({ screen }) => screen === activeScreen);
+  const activeTab = isModuleOpen ? 'Home' : activeScreen;
+  return (
+    <View
+      role="tablist"
+      className={`border-line bg-card dark:border-line-dark dark:bg-card-dark ${isRail ? 'gap-2 border-r' : 'flex-row border-t'}`}
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        ...(isRail ? { paddingTop: insets.top } : { paddingRight: insets.right }),
+      }}
+    >
+      {TABS.map((tab) => (
+        <TabButton key={tab.screen} tab={tab} isActive={tab.screen === activeTab} isRail={isRail} />
+      ))}
+    </View>
+  );
+};
+
+const TabButton = ({ tab, isActive, isRail }) => {
+  const count = useHomeValue(tab.countKey);
+  const tone = isActive ? 'action' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={count > 0 ? `${tab.screen}, ${count} unread` : tab.screen}
+      onPress={() => openTabScreen(tab.screen)}
+      className={`items-center justify-center ${isRail ? 'min-h-16 w-24' : 'min-h-14 min-w-12 grow'}`}
+    >
+      <View className="w-12 items-center">
+        <Icon name={isActive ? tab.activeIcon : tab.icon} size={24} tone={tone} />
+        <View className="absolute -top-1 left-7 w-12 flex-row">
+          <CountBadge count={count} />
+        </View>
+      </View>
+      <AppText
+        variant="meta"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {tab.screen}
+      </AppText>
+    </Touchable>
+  );
+};
+
+export default TabBar;

@@ -1,0 +1,1 @@
+export const reportsStack = { tabScreens: {}, screens: {} };

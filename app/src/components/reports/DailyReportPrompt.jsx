@@ -1,0 +1,3 @@
+const DailyReportPrompt = () => null;
+
+export default DailyReportPrompt;

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export const useIsWideLayout = () => useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { MODULES } from '../constants/modules';
+import { startConnection } from '../services/connection';
+import { getDevice } from '../services/device';
+import { rootNavigation } from '../services/navigation';
+import { showToast } from '../services/toasts';
+import { directoryStore } from '../store/directoryStore';
+import { homeStore } from '../store/homeStore';
+import { notificationListStore, openNotification } from '../store/notificationStore';
+
+/** Runs what a session needs on every screen: the socket, shared data and notifications. */
+export function useLiveSession(token) {
+  useEffect(() => {
+    if (!token) return undefined;
+    const { pushChannel } = getDevice();
+    const stopFunctions = [
+      startConnection(token),
+      directoryStore.watchKey(directoryStore.toKey()),
+      homeStore.watchKey(homeStore.toKey()),
+      pushChannel.onNotification(showNotification),
+      pushChannel.register(),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
+  }, [token]);
+}
+
+function showNotification(notification) {
+  notificationListStore.refreshWatched();
+  const route = rootNavigation.getCurrentRoute();
+  const isSourceOpen = route.params?.id && route.params.id === notification.link.id;
+  if (isSourceOpen || route.name === 'Notifications') return;
+  const { icon, tone } = MODULES[notification.module];
+  const action = { label: 'Open', onPress: () => openNotification(notification) };
+  showToast(notification.text, { icon, tone, action, isLowPriority: true });
+}

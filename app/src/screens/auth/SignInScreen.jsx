@@ -1,0 +1,98 @@
+import { signInSchema } from '@intray/rules/accounts/schemas.js';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppButton from '../../components/common/AppButton';
+import AppText from '../../components/common/AppText';
+import Logo from '../../components/common/Logo';
+import NoticeStrip from '../../components/common/NoticeStrip';
+import Screen from '../../components/common/Screen';
+import PasswordField from '../../components/fields/PasswordField';
+import TextField from '../../components/fields/TextField';
+import { useAppForm, useSubmit } from '../../hooks/useAppForm';
+import { usePreferenceStore } from '../../store/preferenceStore';
+import { signIn, useSessionStore } from '../../store/sessionStore';
+import { getErrorMessage } from '../../utils/errors';
+
+const IDENTIFIER_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+};
+
+const SignInScreen = () => {
+  const insets = useSafeAreaInsets();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const companyCode = usePreferenceStore((state) => state.companyCode);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const form = useAppForm(signInSchema, { companyCode, userId: '', password: '' });
+
+  const [submit, isSubmitting] = useSubmit(form, async (credentials) => {
+    setErrorMessage(null);
+    try {
+      await signIn(credentials);
+      usePreferenceStore.setState({ companyCode: credentials.companyCode });
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  });
+
+  return (
+    <Screen header={<View style={{ height: insets.top }} />}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-center"
+      >
+        <View className="w-full max-w-md gap-4 self-center p-6">
+          <View className="mb-4 items-center gap-2">
+            <Logo />
+            <AppText variant="figure" role="heading" className="mt-3">
+              Intray
+            </AppText>
+            <AppText tone="secondary">Sign in to your working day</AppText>
+          </View>
+          {hasExpired ? (
+            <NoticeStrip
+              title="You were signed out"
+              message="Sign in again. Your drafts are kept."
+            />
+          ) : null}
+          <TextField
+            control={form.control}
+            name="companyCode"
+            label="Company code"
+            icon="domain"
+            onSubmitEditing={() => form.setFocus('userId')}
+            {...IDENTIFIER_INPUT_PROPS}
+          />
+          <TextField
+            control={form.control}
+            name="userId"
+            label="User ID"
+            icon="account-outline"
+            autoComplete="username"
+            onSubmitEditing={() => form.setFocus('password')}
+            {...IDENTIFIER_INPUT_PROPS}
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+          {errorMessage ? (
+            <View role="alert">
+              <NoticeStrip tone="danger" message={errorMessage} />
+            </View>
+          ) : null}
+          <AppButton label="Sign in" isLoading={isSubmitting} onPress={submit} className="mt-2" />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+export default SignInScreen;

@@ -1,0 +1,88 @@
+import { randomUUID } from 'expo-crypto';
+import { assertOnline, connectionEvents } from '../../store/connectionStore';
+import { isRetryableError } from '../../utils/errors';
+import { omitKeys } from '../../utils/objects';
+import { releaseAttachments } from '../uploads';
+import { getDraft, listDrafts, removeDraft, updateDraft, writePendingDrafts } from './draftStore';
+import { createDraftSync } from './draftSync';
+
+const draftKindsByName = new Map();
+
+export const getDraftKind = (kind) => draftKindsByName.get(kind);
+
+connectionEvents.addListener('catchUp', () => {
+  for (const { kind, id } of listDrafts()) getDraftKind(kind).scheduleSync(id);
+});
+
+/**
+ * Defines one kind of draft, for `useDraft`. Files go in `values.attachments`.
+ *
+ * - `screen` is the composer. Home opens it with `{id, sendNow}` for a draft marked "Not sent",
+ *   which `getTitle(values)` names.
+ * - `secretFields` are never stored.
+ * - `saveRemote(draft)` keeps a copy on the server and resolves to its `{version}`.
+ */
+export function defineDraftKind({ kind, screen, getTitle, secretFields = [], saveRemote }) {
+  const { scheduleSync, runExclusively } = createDraftSync(kind, saveRemote);
+
+  /** `baseVersion` is the version of the server's copy that the form was opened from. */
+  function saveDraft(id, formValues, baseVersion) {
+    updateDraft(kind, id, {
+      editorId: randomUUID(),
+      version: baseVersion,
+      ...getDraft(kind, id),
+      // react-hook-form mutates nested values in place, so the draft keeps a copy.
+      values: JSON.parse(JSON.stringify(omitKeys(formValues, secretFields))),
+      updatedAt: new Date().toISOString(),
+      isSynced: false,
+    });
+    scheduleSync(id);
+  }
+
+  /**
+   * Calls `send(draft)` and then deletes the draft. Resolves to `{isSent: true, result}`, or to
+   * `{isSent: false}` without a connection, which marks the draft "Not sent". A refusal rejects.
+   */
+  const submitDraft = (id, send) =>
+    runExclusively(id, async () => {
+      // Marked first, so that a draft is still "Not sent" if the app dies during the request.
+      updateDraft(kind, id, { isUnsent: true });
+      await writePendingDrafts();
+      try {
+        assertOnline();
+        const result = await send(getDraft(kind, id));
+        await deleteLocalDraft(id);
+        return { isSent: true, result };
+      } catch (error) {
+        if (isRetryableError(error)) return { isSent: false };
+        updateDraft(kind, id, { isUnsent: false });
+        scheduleSync(id);
+        throw error;
+      }
+    });
+
+  /** Deletes the device's copy after any save in flight. Resolves to the deleted draft, if any. */
+  const discardDraft = (id) => runExclusively(id, () => deleteLocalDraft(id));
+
+  async function deleteLocalDraft(id) {
+    const draft = getDraft(kind, id);
+    await removeDraft(kind, id);
+    releaseAttachments(draft?.values.attachments ?? []);
+    return draft;
+  }
+
+  const draftKind = {
+    kind,
+    screen,
+    getTitle,
+    getDraft: (id) => getDraft(kind, id),
+    /** Deletes the draft but not its files, for when the send queue or another draft takes them. */
+    removeDraft: (id) => removeDraft(kind, id),
+    saveDraft,
+    submitDraft,
+    discardDraft,
+    scheduleSync,
+  };
+  draftKindsByName.set(kind, draftKind);
+  return draftKind;
+}

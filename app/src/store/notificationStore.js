@@ -1,0 +1,47 @@
+import { notificationsApi } from '../api/notifications';
+import { openLink } from '../services/navigation';
+import { defineQueuedAction } from '../services/sendQueue';
+import { createListStore } from './createListStore';
+import { homeStore } from './homeStore';
+
+export const notificationListStore = createListStore({
+  name: 'notifications',
+  fetchPage: notificationsApi.listNotifications,
+  refreshOn: ['notification.changed'],
+});
+
+const queueMarkRead = defineQueuedAction('notification.markRead', {
+  send: notificationsApi.markRead,
+});
+
+export function openNotification(notification) {
+  markNotificationRead(notification);
+  openLink(notification.link);
+}
+
+function markNotificationRead({ id, read }) {
+  if (read) return;
+  applyRead(
+    (item) => item.id === id,
+    (count) => Math.max(0, count - 1),
+  );
+  queueMarkRead({ ids: [id] });
+}
+
+export function markAllNotificationsRead() {
+  applyRead(
+    () => true,
+    () => 0,
+  );
+  queueMarkRead({});
+}
+
+function applyRead(isTarget, updateUnreadCount) {
+  notificationListStore.updateItems((items) =>
+    items.map((item) => (isTarget(item) ? { ...item, read: true } : item)),
+  );
+  homeStore.updateAllData((summary) => ({
+    ...summary,
+    unreadNotifications: updateUnreadCount(summary.unreadNotifications),
+  }));
+}

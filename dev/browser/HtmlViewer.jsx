@@ -1,0 +1,3 @@
+const HtmlViewer = () => null;
+
+export default HtmlViewer;

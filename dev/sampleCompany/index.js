@@ -1,0 +1,43 @@
+import { DAY_MS, MINUTE_MS } from '@intray/rules/limits.js';
+import { seedApprovals } from './seedApprovals.js';
+import { seedArchive } from './seedArchive.js';
+import { seedIncomingMail } from './seedIncomingMail.js';
+import { seedMail } from './seedMail.js';
+import { seedMyGroups } from './seedMyGroups.js';
+import { seedNotes } from './seedNotes.js';
+import { seedOrganization } from './seedOrganization.js';
+import { seedProjects } from './seedProjects.js';
+import { seedReports } from './seedReports.js';
+import { seedRooms } from './seedRooms.js';
+import { seedSecureMail } from './seedSecureMail.js';
+
+const COMPANY_AGE_MS = 90 * DAY_MS;
+
+const MODULE_SEEDERS = [
+  seedMyGroups,
+  seedReports,
+  seedIncomingMail,
+  seedMail,
+  seedSecureMail,
+  seedApprovals,
+  seedNotes,
+  seedProjects,
+  seedRooms,
+  seedArchive,
+];
+
+/**
+ * Fills an in-process `server` through its API. A seeder calls `setMinutesAgo` before each step,
+ * so that the dates are relative to today.
+ */
+export async function seedSampleCompany(server) {
+  const now = new Date();
+  const setMinutesAgo = (minuteCount) => server.setTime(now - minuteCount * MINUTE_MS);
+  await server.setTime(now - COMPANY_AGE_MS);
+  const organization = await seedOrganization(server);
+  for (const seedModule of MODULE_SEEDERS) {
+    await seedModule({ server, now, setMinutesAgo, ...organization });
+  }
+  await server.setTime(new Date());
+  return organization;
+}

@@ -1,0 +1,1 @@
+export { exportBrowserBuild as default } from './browserBuild.js';

@@ -1,0 +1,1 @@
+export const MAX_LINE_STEP_COUNT = 20;

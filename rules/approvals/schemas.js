@@ -10,6 +10,7 @@ import {
   versionSchema,
   yup,
 } from '../schemas.js';
+import { MAX_LINE_STEP_COUNT } from './limits.js';
 
 const APPROVAL_FILTERS = ['toApprove', 'drafted', 'inProgress', 'completed', 'rejected'];
 

@@ -1,5 +1,6 @@
 import { MEGABYTE, SECOND_MS } from '@intray/rules/limits.js';
 import { SESSION_ENDED_CLOSE_CODE } from '@intray/rules/socketProtocol.js';
+import { runFeatureHooks } from '../hooks.js';
 import { filterValidTokenHashes } from '../sessions.js';
 
 const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
@@ -47,6 +48,7 @@ export async function closeEndedSessions(context, connections) {
 /** Drops unresponsive sockets and those of expired sessions. Returns a function that stops it. */
 export function startHeartbeat(context, registry) {
   const timer = setInterval(() => {
+    if (registry.isEmpty()) return;
     const connections = registry.listConnections();
     for (const connection of connections) {
       if (connection.isAlive) connection.socket.ping();
@@ -55,6 +57,10 @@ export function startHeartbeat(context, registry) {
     }
     closeEndedSessions(context, connections).catch((error) =>
       context.log.warn({ err: error }, 'socket session check failed'),
+    );
+    const connectionIds = connections.map(({ id }) => id);
+    runFeatureHooks(context, 'onSocketHeartbeat', connectionIds).catch((error) =>
+      context.log.warn({ err: error }, 'socket heartbeat hook failed'),
     );
   }, HEARTBEAT_INTERVAL_MS);
   return () => clearInterval(timer);

@@ -44,7 +44,10 @@ export async function startEventDelivery(context, registry) {
   };
 }
 
-async function findAudience(context, registry, { memberIds, scopeId, companyId }) {
+async function findAudience(context, registry, { memberIds, connectionId, scopeId, companyId }) {
+  if (connectionId) {
+    return registry.listConnections(memberIds).filter(({ id }) => id === connectionId);
+  }
   if (companyId) {
     return registry.listConnections().filter(({ member }) => member.companyId === companyId);
   }

@@ -12,6 +12,11 @@ export function publishToMembers(tx, memberIds, type, data = {}) {
   }
 }
 
+/** Publishes to one socket of `memberId`, and not to their other devices. */
+export function publishToConnection(tx, { memberId, connectionId }, type, data = {}) {
+  tx.pendingEvents.push({ type, data, memberIds: [memberId], connectionId });
+}
+
 /** Publishes to whoever may read `scopeId` when the event is delivered. */
 export function publishToReaders(tx, scopeId, type, data = {}) {
   tx.pendingEvents.push({ type, data, scopeId });

@@ -9,12 +9,13 @@ import { showErrorToast, showStorageFailureToast } from './toasts';
 
 const STORAGE_KEY = 'sendQueue';
 const RETRY_DELAY_MS = 3 * SECOND_MS;
+const SHARED_PARTITION = 'shared';
 
 // Entries are `{id, kind, payload, queuedAt, errorMessage}`, oldest first.
 const useQueueStore = create(() => ({ entries: [] }));
 const definitionsByKind = new Map();
+const flushesByPartition = new Map();
 let storage = null;
-let runningFlush = null;
 let retryTimer;
 
 addSessionListener({
@@ -34,6 +35,7 @@ connectionEvents.addListener('catchUp', flushSendQueue);
  * Defines a write that survives a restart and is sent, in order, whenever there is a connection.
  * `send(payload)` must be safe to repeat. A refused entry is dropped with a toast; with
  * `keepsRefused` it stays, with its `errorMessage`, until it is retried or removed.
+ * An `isSlow` kind may upload files, so it is ordered by itself and nothing else waits for it.
  * `onSent(result, payload)` and `onRefused(payload)` update the stores.
  * Returns the function that enqueues a payload.
  */
@@ -58,17 +60,21 @@ export function retryQueuedEntry(entryId) {
   flushSendQueue();
 }
 
-/** Resolves when the queue is empty, or when it must wait for a connection. */
+/** Resolves when every entry that is not `isSlow` has been sent, or must wait for a connection. */
 export function flushSendQueue() {
-  runningFlush ??= sendPendingEntries().finally(() => {
-    runningFlush = null;
-  });
-  return runningFlush;
+  const partitions = new Set(useQueueStore.getState().entries.map(getPartition));
+  partitions.forEach(flushPartition);
+  return flushesByPartition.get(SHARED_PARTITION) ?? Promise.resolve();
 }
 
-async function sendPendingEntries() {
-  clearTimeout(retryTimer);
-  for (let entry = findPendingEntry(); entry; entry = findPendingEntry()) {
+function flushPartition(partition) {
+  if (flushesByPartition.has(partition) || !findPendingEntry(partition)) return;
+  const flush = sendPendingEntries(partition).finally(() => flushesByPartition.delete(partition));
+  flushesByPartition.set(partition, flush);
+}
+
+async function sendPendingEntries(partition) {
+  for (let entry = findPendingEntry(partition); entry; entry = findPendingEntry(partition)) {
     const definition = definitionsByKind.get(entry.kind);
     try {
       assertOnline();
@@ -83,6 +89,7 @@ async function sendPendingEntries() {
 }
 
 function scheduleRetry() {
+  clearTimeout(retryTimer);
   if (storage) retryTimer = setTimeout(flushSendQueue, RETRY_DELAY_MS);
 }
 
@@ -96,8 +103,12 @@ function handleRefusal(entry, definition, error) {
   definition.onRefused?.(entry.payload);
 }
 
-const findPendingEntry = () =>
-  useQueueStore.getState().entries.find((entry) => !entry.errorMessage);
+const getPartition = ({ kind }) => (definitionsByKind.get(kind).isSlow ? kind : SHARED_PARTITION);
+
+const findPendingEntry = (partition) =>
+  useQueueStore
+    .getState()
+    .entries.find((entry) => !entry.errorMessage && getPartition(entry) === partition);
 
 const setErrorMessage = (entryId, errorMessage) =>
   updateEntries((entries) =>

@@ -22,6 +22,10 @@ export const newPasswordSchema = yup
   .max(MAX_ACCOUNT_PASSWORD_LENGTH)
   .required('Enter a password');
 
+export const recoveryEmailSchema = addressSchema
+  .transform((value) => (typeof value === 'string' && value.trim() === '' ? null : value))
+  .nullable();
+
 export const timeZoneSchema = createLineSchema(MAX_NAME_LENGTH).test({
   name: 'time-zone',
   message: 'Use a time zone name such as Asia/Seoul',

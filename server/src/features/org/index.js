@@ -1,6 +1,7 @@
 import { getDirectory } from './directory.js';
 
 export { createCompany } from './createCompany.js';
+export { listUnits } from './directory.js';
 
 export const orgFeature = {
   routes: [

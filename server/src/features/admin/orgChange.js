@@ -1,0 +1,16 @@
+import sql from 'sql-template-tag';
+import { getCompany } from '../../common/companies.js';
+import { publishToCompany } from '../../common/realtime/publish.js';
+import { runTransaction } from '../../lib/transactions.js';
+
+/**
+ * Runs `action(tx, company)` with the company's row locked, and publishes `org.changed`.
+ * The lock serializes the checks that span rows: unit cycles, duplicates, the last administrator.
+ */
+export const runOrgChange = (context, { companyId }, action) =>
+  runTransaction(context, async (tx) => {
+    await tx.db.execute(sql`SELECT FROM companies WHERE id = ${companyId} FOR NO KEY UPDATE`);
+    const result = await action(tx, await getCompany(tx, companyId));
+    publishToCompany(tx, companyId, 'org.changed');
+    return result;
+  });

@@ -1,0 +1,1 @@
+export const MAX_TASKS_PER_PROJECT = 1000;

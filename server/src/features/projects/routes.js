@@ -1,0 +1,104 @@
+import {
+  newProjectSchema,
+  newTaskSchema,
+  projectMembersSchema,
+  taskChangesSchema,
+} from '@intray/rules/projects/schemas.js';
+import { commentSchema, nameInputSchema, pageQuerySchema } from '@intray/rules/schemas.js';
+import { listActivities } from './activity.js';
+import { addProjectComment } from './comments.js';
+import { listDueTasks } from './dueTasks.js';
+import { addProjectMembers, removeProjectMember } from './membership.js';
+import { createProject, renameProject } from './projects.js';
+import { getProjectDetail, listProjects } from './queries.js';
+import { createTask, deleteTask, updateTask } from './tasks.js';
+
+export const projectRoutes = [
+  {
+    method: 'GET',
+    url: '/projects',
+    summary: 'List my projects',
+    query: pageQuerySchema,
+    handle: ({ context, member, query }) => listProjects(context, member, query),
+  },
+  {
+    method: 'POST',
+    url: '/projects',
+    summary: 'Create a project',
+    body: newProjectSchema,
+    handle: ({ context, member, body }) => createProject(context, member, body),
+  },
+  {
+    method: 'GET',
+    url: '/projects/due-tasks',
+    summary: 'List my open tasks that are due today or overdue',
+    query: pageQuerySchema,
+    handle: ({ context, member, query }) => listDueTasks(context, member, query),
+  },
+  {
+    method: 'GET',
+    url: '/projects/:id',
+    summary: 'A project with its progress, tasks and comments',
+    handle: ({ context, member, params }) => getProjectDetail(context, member, params.id),
+  },
+  {
+    method: 'PATCH',
+    url: '/projects/:id',
+    summary: 'Rename a project',
+    body: nameInputSchema,
+    handle: ({ context, member, params, body }) =>
+      renameProject(context, member, params.id, body.name),
+  },
+  {
+    method: 'POST',
+    url: '/projects/:id/members',
+    summary: 'Add members to a project',
+    body: projectMembersSchema,
+    handle: ({ context, member, params, body }) =>
+      addProjectMembers(context, member, params.id, body.memberIds),
+  },
+  {
+    method: 'DELETE',
+    url: '/projects/:id/members/:memberId',
+    summary: 'Leave a project or remove a member; their open tasks become unassigned',
+    handle: ({ context, member, params }) =>
+      removeProjectMember(context, member, params.id, params.memberId),
+  },
+  {
+    method: 'POST',
+    url: '/projects/:id/tasks',
+    summary: 'Add a task',
+    body: newTaskSchema,
+    handle: ({ context, member, params, body }) => createTask(context, member, params.id, body),
+  },
+  {
+    method: 'PATCH',
+    url: '/projects/:id/tasks/:taskId',
+    summary: 'Change the title, status, assignee or due date of a task',
+    body: taskChangesSchema,
+    handle: ({ context, member, params, body }) =>
+      updateTask(context, member, params.id, params.taskId, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/projects/:id/tasks/:taskId',
+    summary: 'Delete a task',
+    handle: ({ context, member, params }) => deleteTask(context, member, params.id, params.taskId),
+  },
+  {
+    method: 'POST',
+    url: '/projects/:id/comments',
+    summary: 'Comment on a project',
+    body: commentSchema,
+    handle: ({ context, member, params, body }) =>
+      addProjectComment(context, member, params.id, body),
+  },
+  {
+    method: 'GET',
+    url: '/projects/:id/activity',
+    summary: 'List the activity log of a project',
+    query: pageQuerySchema,
+    handle: ({ context, member, params, query }) =>
+      listActivities(context, member, params.id, query),
+  },
+];

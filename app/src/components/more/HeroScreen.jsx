@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../common/AppText';
+import Gradient from '../common/Gradient';
+import IconButton from '../common/IconButton';
+import Screen from '../common/Screen';
+
+/** A screen with a gradient head, which its first child overlaps. */
+const HeroScreen = ({ children, ...headerProps }) => (
+  <Screen header={<HeroHeader {...headerProps} />}>
+    <ScrollView className="flex-1" bounces={false}>
+      <Gradient className="h-10" />
+      <View className="-mt-10 w-full max-w-3xl gap-4 self-center px-4 pb-6">{children}</View>
+    </ScrollView>
+  </Screen>
+);
+
+const HeroHeader = ({ title, subtitle, onBack }) => {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <Gradient style={{ paddingTop: insets.top }}>
+      {isFocused ? <StatusBar style="light" /> : null}
+      <View className="w-full max-w-3xl flex-row items-center gap-3 self-center p-4">
+        {onBack ? (
+          <IconButton variant="onGradient" icon="arrow-left" label="Back" onPress={onBack} />
+        ) : null}
+        <View className="flex-1">
+          <AppText variant="figure" tone="inverse" role="heading">
+            {title}
+          </AppText>
+          <AppText tone="inverse">{subtitle}</AppText>
+        </View>
+      </View>
+    </Gradient>
+  );
+};
+
+export default HeroScreen;

@@ -1,0 +1,8 @@
+import { openScreen } from '../../services/navigation';
+import ListRow from '../common/ListRow';
+
+const ScreenLinkRow = ({ screen, ...rowProps }) => (
+  <ListRow aria-label={rowProps.title} onPress={() => openScreen(screen)} {...rowProps} />
+);
+
+export default ScreenLinkRow;

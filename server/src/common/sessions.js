@@ -54,11 +54,11 @@ export async function endSession(tx, member) {
   publishToMembers(tx, [member.id], SESSION_ENDED_EVENT);
 }
 
-/** Signs `memberId` out everywhere, sockets included, except the session of `exceptTokenHash`. */
-export async function endAllSessions(tx, memberId, { exceptTokenHash = '' } = {}) {
+/** Signs `memberIds` out everywhere, sockets included, except the session of `exceptTokenHash`. */
+export async function endAllSessions(tx, memberIds, { exceptTokenHash = '' } = {}) {
   await tx.db.execute(sql`
-    DELETE FROM sessions WHERE member_id = ${memberId} AND token_hash <> ${exceptTokenHash}`);
-  publishToMembers(tx, [memberId], SESSION_ENDED_EVENT);
+    DELETE FROM sessions WHERE member_id = ANY (${memberIds}) AND token_hash <> ${exceptTokenHash}`);
+  publishToMembers(tx, memberIds, SESSION_ENDED_EVENT);
 }
 
 export const deleteExpiredSessions = (context) =>

@@ -12,7 +12,7 @@ export async function changePassword(context, member, { currentPassword, newPass
     await tx.db.execute(sql`
       UPDATE members SET password_hash = ${passwordHash}, must_change_password = false
       WHERE id = ${member.id}`);
-    await endAllSessions(tx, member.id, { exceptTokenHash: member.tokenHash });
+    await endAllSessions(tx, [member.id], { exceptTokenHash: member.tokenHash });
     return getAccount(tx, member.id);
   });
 }

@@ -22,6 +22,6 @@ export const recordRecoveryEmailReset = (tx, admin, member) =>
   });
 
 async function recordReset(tx, admin, member, auditEntry) {
-  await endAllSessions(tx, member.id, { exceptTokenHash: admin.tokenHash });
+  await endAllSessions(tx, [member.id], { exceptTokenHash: admin.tokenHash });
   await recordAuditEntry(tx, admin, { ...auditEntry, subjectId: member.id });
 }

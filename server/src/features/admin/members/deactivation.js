@@ -5,7 +5,7 @@ import { saveCompanyChanges } from '../companySettings.js';
 
 /** Runs after the row of `member` has become inactive. */
 export async function completeDeactivation(tx, admin, company, member) {
-  await endAllSessions(tx, member.id);
+  await endAllSessions(tx, [member.id]);
   await tx.db.execute(sql`
     UPDATE units SET head_id = NULL WHERE company_id = ${company.id} AND head_id = ${member.id}`);
   await runFeatureHooks(tx, 'onMemberDeactivated', member);

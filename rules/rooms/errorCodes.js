@@ -1,0 +1,3 @@
+export const ROOM_ERROR_CODES = {
+  meetingFull: 'meeting_full',
+};

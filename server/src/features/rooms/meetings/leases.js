@@ -1,0 +1,29 @@
+import { PARTICIPANT_LEASE_MS } from '@intray/rules/rooms/limits.js';
+import sql from 'sql-template-tag';
+import { removePeers } from './leave.js';
+
+/** Removes the peers of a server process that died without running its socket close hooks. */
+export const peerExpiryJob = {
+  name: 'meetingPeerExpiry',
+  run: removeExpiredPeers,
+  async findDueIds(context) {
+    const rows = await context.db.queryRows(sql`
+      SELECT DISTINCT room_id FROM meeting_peers WHERE ${buildExpiredCondition(context)}`);
+    return rows.map((row) => row.roomId);
+  },
+};
+
+export function removeExpiredPeers(context, roomId) {
+  return removePeers(context, roomId, buildExpiredCondition(context));
+}
+
+// The server renews leases itself, because a client's keep-alive would reset its session's idle timeout.
+export const renewPeerLeases = (context, connectionIds) =>
+  context.db.execute(sql`
+    UPDATE meeting_peers SET lease_expires_at = ${getLeaseExpiry(context)}
+    WHERE connection_id = ANY (${connectionIds})`);
+
+export const getLeaseExpiry = (context) =>
+  new Date(context.clock.now().getTime() + PARTICIPANT_LEASE_MS);
+
+const buildExpiredCondition = (context) => sql`lease_expires_at <= ${context.clock.now()}`;

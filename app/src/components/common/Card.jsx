@@ -7,7 +7,7 @@ const Card = ({ title, isPadded = true, className = '', children, ...props }) =>
   const Container = props.onPress ? Touchable : View;
   return (
     <Container
-      className={`rounded-2xl bg-card shadow-soft dark:bg-card-dark ${isPadded ? 'gap-3 p-4' : ''} ${className}`}
+      className={`rounded-2xl bg-card shadow-soft android:shadow-black/50 dark:bg-card-dark ${isPadded ? 'gap-3 p-4' : ''} ${className}`}
       {...props}
     >
       {title ? (

@@ -14,7 +14,9 @@ import { MAX_LINE_STEP_COUNT } from './limits.js';
 
 const APPROVAL_FILTERS = ['toApprove', 'drafted', 'inProgress', 'completed', 'rejected'];
 
-export const approverIdsSchema = createSetSchema(idSchema, MAX_LINE_STEP_COUNT);
+export const EMPTY_LINE_MESSAGE = 'Add an approver';
+
+const approverIdsSchema = createSetSchema(idSchema, MAX_LINE_STEP_COUNT);
 
 export const templateSchema = yup.object({
   id: idSchema,
@@ -35,7 +37,7 @@ export const submissionSchema = yup.object({
   version: versionSchema,
   templateId: idSchema.required('Choose a template'),
   values: formValuesSchema,
-  line: approverIdsSchema,
+  line: approverIdsSchema.min(1, EMPTY_LINE_MESSAGE),
   attachmentIds: attachmentIdsSchema,
 });
 

@@ -1,1 +1,11 @@
-export const approvalsFeature = {};
+import { returnUndecidedApprovals } from './deactivation.js';
+import { countPendingApprovals } from './list.js';
+import { approvalRoutes } from './routes.js';
+
+export { getApprovalSnapshot } from './snapshot.js';
+
+export const approvalsFeature = {
+  routes: approvalRoutes,
+  getHomeSummary: countPendingApprovals,
+  onMemberDeactivated: returnUndecidedApprovals,
+};

@@ -1,0 +1,34 @@
+import { applyDecision, getCurrentApproverId, hasDecided } from '@intray/rules/approvals/flow.js';
+import { ERROR_CODES } from '@intray/rules/errorCodes.js';
+import { markNotificationsRead } from '../../common/notifications.js';
+import { createConflictError, createForbiddenError } from '../../lib/errors.js';
+import { runTransaction } from '../../lib/transactions.js';
+import { getReadableApproval } from './load.js';
+import { notifyAuthor, notifyCurrentApprover } from './notify.js';
+import { saveApproval } from './save.js';
+
+export const decideApproval = (context, member, id, decision) =>
+  runTransaction(context, async (tx) => {
+    const lockedApproval = await getReadableApproval(tx, member, id, { forUpdate: true });
+    assertCanDecide(lockedApproval, member, decision.version);
+
+    const decidedApproval = applyDecision(lockedApproval, decision, tx.clock.now());
+    const approval = await saveApproval(tx, decidedApproval);
+    await markNotificationsRead(tx, member, { sourceIds: [id] });
+    if (approval.state === 'pending') await notifyCurrentApprover(tx, approval);
+    else await notifyAuthor(tx, approval, `${member.name} ${approval.state} “${approval.title}”`);
+    return approval;
+  });
+
+function assertCanDecide(approval, member, version = approval.version) {
+  if (approval.state !== 'pending' || hasDecided(approval, member.id)) {
+    throw createConflictError('This document no longer needs your decision');
+  }
+  if (getCurrentApproverId(approval) !== member.id) {
+    throw createForbiddenError('Only the current approver can decide');
+  }
+  if (version !== approval.version) {
+    const message = 'This document has changed. Read it again before you decide.';
+    throw createConflictError(message, ERROR_CODES.versionConflict);
+  }
+}

@@ -1,0 +1,3 @@
+export const NOTE_ERROR_CODES = {
+  pinNotSet: 'pin_not_set',
+};

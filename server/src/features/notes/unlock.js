@@ -1,0 +1,17 @@
+import { assertCanRead } from '../../common/access.js';
+import { createUnlockGrant } from '../../common/unlockGrants.js';
+import { runTransaction } from '../../lib/transactions.js';
+import { getNote } from './load.js';
+import { markNoteRead } from './markRead.js';
+import { assertCorrectPin } from './pin.js';
+
+/** Returns the note with its content, and the `unlockToken` that opens its files. */
+export async function unlockNote(context, member, id, { pin }) {
+  await assertCanRead(context, member, id);
+  await assertCorrectPin(context, member, pin);
+  return runTransaction(context, async (tx) => {
+    await markNoteRead(tx, member, id);
+    const unlockToken = await createUnlockGrant(tx, { scopeId: id, holderId: member.id });
+    return { ...(await getNote(tx, member, id, { isUnlocked: true })), unlockToken };
+  });
+}

@@ -1,8 +1,16 @@
 import { addDaysToDate, getNextWorkingDay, getZonedDate, toInstant } from './dates.js';
 import { DAY_MS, MAX_SEND_DELAY_MS, MIN_SEND_DELAY_MS, MINUTE_MS } from './limits.js';
+import { instantSchema } from './schemas.js';
 
 const MORNING_TIME = '09:00';
 const AFTERNOON_TIME = '14:00';
+
+/** An optional send time, for the app's forms. `getNow` is called at each validation. */
+export const createSendTimeSchema = (getNow) =>
+  instantSchema.nullable().test('send-time', (scheduledAt, { createError }) => {
+    const message = scheduledAt && getSendTimeError(scheduledAt, getNow());
+    return !message || createError({ message });
+  });
 
 /** Returns the user-facing reason why `scheduledAt` is not allowed at `now`, or null. */
 export function getSendTimeError(scheduledAt, now) {

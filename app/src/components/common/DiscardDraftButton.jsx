@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../../hooks/useAction';
+import { requestConfirmation } from '../../store/overlayStore';
+import IconButton from './IconButton';
+
+/** A composer's header button. It asks first, then calls `onDiscard` and closes the screen. */
+const DiscardDraftButton = ({ onDiscard }) => {
+  const navigation = useNavigation();
+  const [confirmDiscard] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Discard this draft?',
+      message: 'What you typed here is deleted.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (!isConfirmed) return;
+    await onDiscard();
+    navigation.goBack();
+  });
+  return <IconButton icon="delete-outline" label="Discard draft" onPress={confirmDiscard} />;
+};
+
+export default DiscardDraftButton;

@@ -1,5 +1,5 @@
 import { UNLOCK_GRANT_LIFETIME_MS } from '@intray/rules/limits.js';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { createToken, hashToken } from '../lib/tokens.js';
 
 // An unlock grant proves that its holder recently gave the password or PIN of a secure scope.
@@ -22,8 +22,11 @@ export const findUnlockGrant = (context, token) =>
     SELECT scope_id, holder_id FROM unlock_grants
     WHERE token_hash = ${hashToken(token)} AND expires_at > ${context.clock.now()}`);
 
-export const revokeUnlockGrants = (tx, scopeIds) =>
-  tx.db.execute(sql`DELETE FROM unlock_grants WHERE scope_id = ANY (${scopeIds})`);
+/** Revokes the grants for `scopeIds`: those of `holderIds`, or else all. */
+export const revokeUnlockGrants = (tx, scopeIds, holderIds) =>
+  tx.db.execute(sql`
+    DELETE FROM unlock_grants WHERE scope_id = ANY (${scopeIds})
+      ${holderIds ? sql`AND holder_id = ANY (${holderIds})` : empty}`);
 
 export const deleteExpiredUnlockGrants = (context) =>
   context.db.execute(sql`DELETE FROM unlock_grants WHERE expires_at <= ${context.clock.now()}`);

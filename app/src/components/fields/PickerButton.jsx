@@ -5,7 +5,16 @@ import IconButton from '../common/IconButton';
 import InputBox from './InputBox';
 
 /** Looks like an input, shows `valueText`, and opens a picker. `onClear` adds a clear button. */
-const PickerButton = ({ label, valueText, placeholder, icon, hasError, onPress, onClear }) => (
+const PickerButton = ({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  hasError,
+  onPress,
+  onClear,
+  accessory,
+}) => (
   <View className="flex-row items-center gap-2">
     <InputBox
       icon={icon}
@@ -27,6 +36,7 @@ const PickerButton = ({ label, valueText, placeholder, icon, hasError, onPress, 
     {onClear && valueText ? (
       <IconButton icon="close" label={`Clear ${label}`} onPress={onClear} />
     ) : null}
+    {accessory}
   </View>
 );
 

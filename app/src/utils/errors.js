@@ -23,5 +23,10 @@ const RETRYABLE_STATUSES = [401, 429, 502, 503, 504];
 export const isRetryableError = (error) =>
   isConnectionError(error) || RETRYABLE_STATUSES.includes(error.status);
 
+/** A rejection handler for a request that has nothing left to do if its record is gone. */
+export function ignoreNotFound(error) {
+  if (error.status !== 404) throw error;
+}
+
 export const getErrorMessage = (error) =>
   error instanceof AppError ? error.message : 'Something went wrong. Try again.';

@@ -14,13 +14,11 @@ const getDownloadsDirectory = () => new Directory(Paths.cache, 'downloads');
 export const downloads = {
   /** Resolves to a local URI. A refusal by the server rejects with `error.status`. */
   async downloadFile({ url, headers, name, signal, onProgress }) {
-    const directory = new Directory(getDownloadsDirectory(), randomUUID());
-    directory.create({ intermediates: true });
-    const destination = new File(directory, toLocalName(name));
+    const destination = createDownloadFile(name);
     try {
       return (await File.downloadFileAsync(url, destination, { headers, signal, onProgress })).uri;
     } catch (error) {
-      directory.delete();
+      deleteDirectory(destination.parentDirectory);
       // expo-file-system reports the HTTP status only in its message.
       const status = /response has status:? (\d+)/.exec(error.message)?.[1];
       throw Object.assign(error, { status: status && Number(status) });
@@ -51,6 +49,13 @@ export const downloads = {
   deleteAllDownloads: () => deleteDirectory(getDownloadsDirectory()),
 };
 
+/** Returns a File named `name`, not yet created, in a new directory among the downloads. */
+export function createDownloadFile(name) {
+  const directory = new Directory(getDownloadsDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  return new File(directory, toLocalName(name));
+}
+
 function shareFile({ uri, name, mime }) {
   return shareAsync(uri, { mimeType: mime, dialogTitle: name });
 }
@@ -60,4 +65,4 @@ function deleteDirectory(directory) {
 }
 
 const toLocalName = (name) =>
-  [...name.replace(/[%?#:*"<>|[\]{}^`]|^\.+/g, '_')].slice(-MAX_NAME_CHARACTER_COUNT).join('');
+  [...name.replace(/[/\\%?#:*"<>|[\]{}^`]|^\.+/g, '_')].slice(-MAX_NAME_CHARACTER_COUNT).join('');

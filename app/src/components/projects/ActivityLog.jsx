@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useDirectory } from '../../store/directoryStore';
+import { projectActivityStore } from '../../store/projectStore';
+import { formatInstant } from '../../utils/format';
+import AppText from '../common/AppText';
+import Avatar from '../common/Avatar';
+import PagedList from '../common/PagedList';
+
+const ActivityLog = ({ projectId }) => (
+  <PagedList
+    list={usePagedList(projectActivityStore, { projectId })}
+    renderItem={(activity) => <ActivityRow activity={activity} />}
+    empty={{ icon: 'history', title: 'No activity yet' }}
+  />
+);
+
+const ActivityRow = ({ activity: { actorId, text, createdAt } }) => {
+  const { name } = useDirectory().getMember(actorId);
+  return (
+    <View className="flex-row gap-3 px-4 py-2.5">
+      <Avatar name={name} size="small" />
+      <View className="flex-1 gap-0.5">
+        <AppText>
+          <AppText variant="strong">{name}</AppText> {text}
+        </AppText>
+        <AppText variant="meta">{formatInstant(createdAt)}</AppText>
+      </View>
+    </View>
+  );
+};
+
+export default ActivityLog;

@@ -8,8 +8,8 @@
 }
 #root [aria-hidden='true'][style*='display: none'],
 #root [aria-hidden='true'][style*='display: none'] *,
-#root [aria-hidden='true'][style*='z-index: -1'],
-#root [aria-hidden='true'][style*='z-index: -1'] * {
+#root [style*='z-index: -1'] > [aria-hidden='true'],
+#root [style*='z-index: -1'] > [aria-hidden='true'] * {
   visibility: hidden !important;
 }
 

@@ -7,8 +7,10 @@ CREATE TABLE search_items (
   month_numbers integer[] NOT NULL,
   -- The readers' member ids, or the scope id of a group scope.
   audience uuid[] NOT NULL,
+  signature bit(2048) NOT NULL,
   grams integer[] NOT NULL
-) WITH (toast_tuple_target = 256);
+);
+ALTER TABLE search_items ALTER signature SET STORAGE PLAIN;
 ALTER TABLE search_items ALTER grams SET STORAGE EXTERNAL;
 CREATE INDEX search_items_lookup ON search_items USING gin (grams, audience, month_numbers)
   WITH (fastupdate = off);

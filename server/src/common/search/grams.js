@@ -2,6 +2,9 @@
 const BIGRAM_ONLY_PATTERN =
   /[\p{Script=Hangul}\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 
+const SIGNATURE_GRAM_LENGTH = 5;
+const SIGNATURE_BIT_COUNT = 2048;
+
 /** Returns the hashes of every bigram and trigram in the words of normalized `text`. */
 export function extractTextGrams(text) {
   const grams = new Set();
@@ -26,6 +29,23 @@ export function extractQueryGrams(terms) {
     }
   }
   return [...grams];
+}
+
+/**
+ * Returns a Bloom filter of the 5-grams in the words of normalized `text`, as a PostgreSQL bit
+ * string. It rules out most items that have all the trigrams of a word but not the word.
+ */
+export function createSignature(text) {
+  const bytes = Buffer.alloc(SIGNATURE_BIT_COUNT / 8);
+  for (const word of new Set(text.split(/\s+/))) {
+    const characters = [...word];
+    for (let index = 0; index + SIGNATURE_GRAM_LENGTH <= characters.length; index += 1) {
+      const bitIndex =
+        (hashGram(characters, index, SIGNATURE_GRAM_LENGTH) >>> 0) % SIGNATURE_BIT_COUNT;
+      bytes[bitIndex >> 3] |= 1 << (bitIndex % 8);
+    }
+  }
+  return `x${bytes.toString('hex')}`;
 }
 
 const hasTrigramAt = (characters, index) =>

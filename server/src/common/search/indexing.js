@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@intray/rules/search.js';
 import sql from 'sql-template-tag';
 import { GROUP_SCOPE_KINDS } from '../access.js';
-import { extractTextGrams } from './grams.js';
+import { createSignature, extractTextGrams } from './grams.js';
 
 export const getMonthNumber = (instant) => instant.getUTCFullYear() * 12 + instant.getUTCMonth();
 
@@ -17,14 +17,16 @@ export async function indexItem(tx, item) {
   const normalizedText = normalizeSearchText(`${title}\n${text}`);
   await tx.db.execute(sql`
     WITH item AS (
-      INSERT INTO search_items (item_id, scope_id, module, created_at, month_numbers, audience, grams)
+      INSERT INTO search_items (item_id, scope_id, module, created_at, month_numbers, audience,
+        signature, grams)
       SELECT ${itemId}, r.id, ${module}, ${createdAt}, ${[getMonthNumber(createdAt)]},
         CASE WHEN r.kind = ANY (${GROUP_SCOPE_KINDS}) THEN ARRAY[r.id]
           ELSE ARRAY(SELECT member_id FROM scope_readers WHERE scope_id = r.id) END,
-        ${extractTextGrams(normalizedText)}
+        ${createSignature(normalizedText)}, ${extractTextGrams(normalizedText)}
       FROM record_ids r WHERE r.id = ${scopeId}
       ON CONFLICT (item_id) DO UPDATE SET created_at = excluded.created_at,
-        month_numbers = excluded.month_numbers, audience = excluded.audience, grams = excluded.grams
+        month_numbers = excluded.month_numbers, audience = excluded.audience,
+        signature = excluded.signature, grams = excluded.grams
     )
     INSERT INTO search_texts (item_id, source_id, link, title, text, normalized_text)
     VALUES (${itemId}, ${sourceId}, ${JSON.stringify(link)}, ${title}, ${text}, ${normalizedText})

@@ -1,12 +1,16 @@
 import { splitSearchTerms } from '@intray/rules/search.js';
 import sql from 'sql-template-tag';
-import { extractQueryGrams } from './grams.js';
+import { createSignature, extractQueryGrams } from './grams.js';
 
 /** Returns an index-backed condition on `search_items i`. It may admit false positives. */
-export const buildCandidateCondition = (member, terms) => sql`
-  i.grams @> ${extractQueryGrams(terms)}::integer[]
-  AND i.audience && (${member.id}::uuid || ARRAY(
-    SELECT scope_id FROM scope_readers WHERE member_id = ${member.id} AND is_group_scope))`;
+export function buildCandidateCondition(member, terms) {
+  const signature = sql`${createSignature(terms.join(' '))}::varbit`;
+  return sql`
+    i.grams @> (SELECT ${extractQueryGrams(terms)}::integer[])
+    AND i.signature & ${signature} = ${signature}
+    AND i.audience && (${member.id}::uuid || ARRAY(
+      SELECT scope_id FROM scope_readers WHERE member_id = ${member.id} AND is_group_scope))`;
+}
 
 /** Returns the exact condition on `search_texts t`. */
 export const buildTextCondition = (terms) =>

@@ -1,26 +1,29 @@
 import { SEARCH_PAGE_SIZE } from '@intray/rules/limits.js';
 import { SEARCH_MODULES } from '@intray/rules/modules.js';
 import { splitSearchTerms } from '@intray/rules/search.js';
-import sql from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 import { buildReadCondition } from '../../common/access.js';
+import { getMonthNumber } from '../../common/search/indexing.js';
 import { buildCandidateCondition, buildTextCondition } from '../../common/search/matching.js';
 import { createMatchExcerpt } from './excerpt.js';
 
+// A common word fills its page from the first window, so older matches are never read.
+const WINDOW_MONTH_COUNTS = [3, 6, 18, 54];
+// Normalization shifts positions, so the excerpt is cut from a wider fragment around the match.
+const FRAGMENT_LEAD_LENGTH = 300;
+const FRAGMENT_LENGTH = 900;
+
 export async function searchItems(context, member, { q, page, modules }) {
   const terms = splitSearchTerms(q);
-  // OFFSET 0 makes PostgreSQL sort the candidates first and check only as many as the page needs.
+  const search = { member, terms, modules: modules.length > 0 ? modules : SEARCH_MODULES };
+  const windowQueries = listMonthWindows(context.clock.now()).map((window) =>
+    buildWindowQuery(search, window),
+  );
+  // UNION ALL runs its parts in order and stops at the limit. Values wrapped in (SELECT …) are
+  // hidden from the planner, so it reuses one plan: planning would take longer than the search.
   const rows = await context.db.queryRows(sql`
-    SELECT candidate.module, candidate.created_at, t.item_id, t.source_id, t.link, t.title, t.text
-    FROM (
-      SELECT i.item_id, i.scope_id, i.module, i.created_at FROM search_items i
-      WHERE ${buildCandidateCondition(member, terms)}
-        AND i.module = ANY (${modules.length > 0 ? modules : SEARCH_MODULES})
-      ORDER BY i.created_at DESC, i.item_id DESC OFFSET 0
-    ) candidate
-    JOIN search_texts t USING (item_id)
-    WHERE ${buildTextCondition(terms)} AND ${buildReadCondition(member, sql`candidate.scope_id`)}
-    ORDER BY candidate.created_at DESC, candidate.item_id DESC
-    OFFSET ${(page - 1) * SEARCH_PAGE_SIZE} LIMIT ${SEARCH_PAGE_SIZE + 1}`);
+    ${join(windowQueries, ' UNION ALL ')}
+    OFFSET (SELECT ${(page - 1) * SEARCH_PAGE_SIZE}::integer) LIMIT (SELECT ${SEARCH_PAGE_SIZE + 1}::integer)`);
 
   return {
     items: rows.slice(0, SEARCH_PAGE_SIZE).map((row) => presentResult(row, terms)),
@@ -28,12 +31,42 @@ export async function searchItems(context, member, { q, page, modules }) {
   };
 }
 
-const presentResult = ({ itemId, module, sourceId, link, title, text, createdAt }, terms) => ({
+/** Returns conditions that split all time into consecutive windows, newest first. */
+function listMonthWindows(now) {
+  // Next month is included, because another process's clock may be slightly ahead.
+  let newestMonth = getMonthNumber(now) + 1;
+  const windows = WINDOW_MONTH_COUNTS.map((monthCount) => {
+    const months = Array.from({ length: monthCount }, (_, offset) => newestMonth - offset);
+    newestMonth -= monthCount;
+    return sql`i.month_numbers && (SELECT ${months}::integer[])`;
+  });
+  return [...windows, sql`i.month_numbers[1] <= ${newestMonth}`];
+}
+
+// OFFSET 0 fixes the order of work: sort the narrow candidate rows, then check one text at a time.
+const buildWindowQuery = ({ member, terms, modules }, windowCondition) => sql`
+  SELECT candidate.module, candidate.created_at, match.*
+  FROM (
+    SELECT i.item_id, i.scope_id, i.module, i.created_at FROM search_items i
+    WHERE ${buildCandidateCondition(member, terms)} AND ${windowCondition}
+      AND i.module = ANY (${modules})
+    ORDER BY i.created_at DESC, i.item_id DESC OFFSET 0
+  ) candidate, LATERAL (
+    SELECT t.item_id, t.source_id, t.link, t.title,
+      substr(t.text, strpos(t.normalized_text, ${terms[0]}) - length(t.title) - ${FRAGMENT_LEAD_LENGTH},
+        ${FRAGMENT_LENGTH}) AS fragment
+    FROM search_texts t
+    WHERE t.item_id = candidate.item_id AND ${buildTextCondition(terms)}
+      AND ${buildReadCondition(member, sql`candidate.scope_id`)}
+    OFFSET 0
+  ) match`;
+
+const presentResult = ({ itemId, module, sourceId, link, title, fragment, createdAt }, terms) => ({
   id: itemId,
   module,
   sourceId,
   link,
   title,
-  excerpt: createMatchExcerpt(text, terms),
+  excerpt: createMatchExcerpt(fragment, terms),
   createdAt,
 });

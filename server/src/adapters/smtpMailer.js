@@ -3,7 +3,7 @@ import { SECOND_MS } from '@intray/rules/limits.js';
 import nodemailer from 'nodemailer';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
-const SOCKET_TIMEOUT_MS = 60 * SECOND_MS;
+const DEFAULT_SEND_TIMEOUT_MS = 60 * SECOND_MS;
 
 export function createSmtpMailer(smtpUrl) {
   const url = new URL(smtpUrl);
@@ -19,13 +19,18 @@ export function createSmtpMailer(smtpUrl) {
     ignoreTLS: isLoopback,
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,
-    socketTimeout: SOCKET_TIMEOUT_MS,
+    // Destroys the socket on close, so that no buffered data leaves after an abort.
+    socketCloseTimeout: 0,
     disableFileAccess: true,
     disableUrlAccess: true,
   });
 
   return {
-    /** Sends a nodemailer message. Resolves even if only some recipients were accepted. */
-    sendMessage: (message) => transport.sendMail(message),
+    /**
+     * Sends a nodemailer message. Resolves even if only some recipients were accepted.
+     * When `message.signal` aborts, the connection ends at whatever stage it has reached.
+     */
+    sendMessage: ({ signal = AbortSignal.timeout(DEFAULT_SEND_TIMEOUT_MS), ...message }) =>
+      transport.sendMail({ ...message, signal }),
   };
 }

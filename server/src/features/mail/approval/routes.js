@@ -1,0 +1,20 @@
+import { mailDecisionSchema } from '@intray/rules/mail/schemas.js';
+import { createItemActionHandler } from '../routeHandlers.js';
+import { decideMail } from './decide.js';
+import { getReview } from './review.js';
+
+export const approvalRoutes = [
+  {
+    method: 'GET',
+    url: '/mail/:id/approval',
+    summary: 'Get a mail that I am asked to approve, with what changed',
+    handle: ({ context, member, params }) => getReview(context, member, params.id),
+  },
+  {
+    method: 'POST',
+    url: '/mail/:id/act',
+    summary: 'Approve or reject a mail',
+    body: mailDecisionSchema,
+    handle: createItemActionHandler(decideMail),
+  },
+];

@@ -1,0 +1,64 @@
+import { ERROR_CODES } from '@intray/rules/errorCodes.js';
+import { isEditable } from '@intray/rules/mail/states.js';
+import { listReaderIds } from '../../../common/access.js';
+import { assertCurrentDraft, createDraftConflictError } from '../../../common/draftVersions.js';
+import { claimRecordId } from '../../../common/recordIds.js';
+import { createConflictError } from '../../../lib/errors.js';
+import { assertNotReleased } from '../records/conflicts.js';
+import { lockMailRow } from '../records/mailRows.js';
+
+/**
+ * Locks the draft that `input` saves or submits (`operation`), and throws a 409 if `input` is stale.
+ * Returns `{id, storedMail, isRepeat, versionFields}`; a new draft has no `storedMail`.
+ */
+export async function beginDraftEdit(tx, sender, operation, input) {
+  const { id, isRepeat: isKnownId } = await claimRecordId(tx, sender, 'mail', input.id);
+  const storedMail = isKnownId ? await lockStoredMail(tx, sender, id) : undefined;
+  const requestHash = hashRequest(tx, operation, input);
+  if (storedMail?.requestHash === requestHash) return { id, storedMail, isRepeat: true };
+
+  if (storedMail) assertCanOverwrite(storedMail, input);
+  const versionFields = {
+    requestHash,
+    version: (storedMail?.version ?? 0) + 1,
+    editor: operation === 'save' ? getNextEditor(storedMail, input) : null,
+  };
+  return { id, storedMail, isRepeat: false, versionFields };
+}
+
+async function lockStoredMail(tx, sender, mailId) {
+  const mail = await lockMailRow(tx, mailId);
+  const readerIds = await listReaderIds(tx, mailId);
+  if (readerIds.includes(sender.id)) return mail;
+  throw createConflictError('This draft has been deleted', ERROR_CODES.versionConflict);
+}
+
+// The password is left out, because it is kept only as an argon2id hash.
+function hashRequest(tx, operation, input) {
+  const { password, editorId, editedAt, holdSeconds, ...fields } = input;
+  return tx.keys.computeHmac(operation + JSON.stringify(fields, Object.keys(fields).sort()));
+}
+
+function assertCanOverwrite(mail, input) {
+  assertNotReleased(mail);
+  if (!isEditable(mail)) {
+    throw createConflictError('This mail is waiting to be sent. Cancel it before you edit it.');
+  }
+  // A request without a version was made before the draft existed.
+  const version = input.version ?? 0;
+  const storedDraft = { version: mail.version, editorId: mail.editor?.id ?? null };
+  assertCurrentDraft(storedDraft, { ...input, version });
+  if (version !== mail.version && isLateRequest(mail.editor, version, input.editedAt)) {
+    throw createDraftConflictError();
+  }
+}
+
+// Whether a request was overtaken by a later edit of its editor, or by someone else's change.
+const isLateRequest = (editor, version, editedAt) =>
+  new Date(editedAt) < new Date(editor.editedAt) || version < editor.baseVersion;
+
+function getNextEditor(storedMail, { editorId, editedAt }) {
+  if (!editorId) return null;
+  if (storedMail?.editor?.id === editorId) return { ...storedMail.editor, editedAt };
+  return { id: editorId, baseVersion: storedMail?.version ?? 0, editedAt };
+}

@@ -1,0 +1,98 @@
+import { isUnsentFolder } from '@intray/rules/mail/folders.js';
+import { splitSearchTerms } from '@intray/rules/search.js';
+import sql, { empty, raw } from 'sql-template-tag';
+import { buildMatchingIdsQuery, buildTextCondition } from '../../../common/search/matching.js';
+import { mapPage, queryPage } from '../../../lib/paging.js';
+import { assertFolderExists } from './folders.js';
+
+const ROW_COLUMNS = raw(`
+  m.id, e.conversation_id, m.sender_id, m.from_name, m.from_address, to_json(m.to[1:3]) AS "to",
+  cardinality(m.to) + cardinality(m.cc) + cardinality(m.bcc) * e.is_outgoing::integer
+    AS recipient_count,
+  m.subject, m.preview, m.sealed_preview, m.state, m.secure, e.read_at, e.is_outgoing,
+  m.scheduled_at, m.approver_id, m.rejection_comment, m.return_reason`);
+
+const CONVERSATION_FILTERS = {
+  unread: sql`AND c.unread_count > 0`,
+  starred: sql`AND c.starred_count > 0`,
+  files: sql`AND c.with_attachments_count > 0`,
+};
+
+const ENTRY_FILTERS = {
+  unread: sql`AND e.read_at IS NULL`,
+  starred: sql`AND e.starred`,
+  files: sql`AND e.has_attachments`,
+};
+
+export async function listMail(context, member, query) {
+  await assertFolderExists(context, member, query.folder);
+  const isThreaded = query.threads && !query.q && !isUnsentFolder(query.folder);
+  const page = await (isThreaded ? queryConversations : queryEntries)(context, member, query);
+  return mapPage(page, (row) => presentRow(context, row, query.folder));
+}
+
+const queryConversations = (context, member, query) =>
+  queryPage(context, {
+    select: sql`
+      SELECT ${ROW_COLUMNS}, c.entry_id, c.listed_at, c.mail_count, c.unread_count,
+        c.starred_count > 0 AS starred, c.with_attachments_count > 0 AS has_attachments
+      FROM mail_conversations c
+      JOIN mail_entries e ON e.entry_id = c.entry_id
+      JOIN mails m ON m.id = e.mail_id
+      WHERE c.member_id = ${member.id} AND c.folder = ${query.folder}
+        ${CONVERSATION_FILTERS[query.filter] ?? empty}`,
+    sortKeys: { 'c.listed_at': 'instant', 'c.entry_id': 'integer' },
+    page: query,
+  });
+
+const queryEntries = (context, member, query) =>
+  queryPage(context, {
+    select: sql`
+      SELECT ${ROW_COLUMNS}, e.entry_id, e.listed_at, 1 AS mail_count,
+        (e.read_at IS NULL)::integer AS unread_count, e.starred, e.has_attachments
+      FROM mail_entries e JOIN mails m ON m.id = e.mail_id
+      WHERE e.member_id = ${member.id} AND e.folder = ${query.folder}
+        ${ENTRY_FILTERS[query.filter] ?? empty} ${buildTextFilter(member, query)}`,
+    sortKeys: { 'e.listed_at': 'instant', 'e.entry_id': 'integer' },
+    page: query,
+  });
+
+function buildTextFilter(member, { q, folder }) {
+  if (!q) return empty;
+  if (!isUnsentFolder(folder)) {
+    return sql`AND e.mail_id IN (${buildMatchingIdsQuery(member, 'mail', q)})`;
+  }
+  // Unsent mail is sealed and not indexed, so only its subject and addresses can match.
+  return sql`AND EXISTS (
+    SELECT FROM lower(normalize(array_to_string(m.subject || m.to || m.cc || m.bcc, ' '), NFKC))
+      AS t (normalized_text)
+    WHERE ${buildTextCondition(splitSearchTerms(q))})`;
+}
+
+const presentRow = (context, row, folder) => ({
+  id: row.id,
+  conversationId: row.conversationId,
+  senderId: row.senderId,
+  external: row.senderId === null,
+  from: { name: row.fromName, address: row.fromAddress },
+  to: row.to,
+  recipientCount: row.recipientCount,
+  subject: row.subject,
+  preview: row.sealedPreview ? context.keys.unsealValue(row.sealedPreview) : row.preview,
+  state: row.state,
+  secure: row.secure,
+  folder,
+  date: row.listedAt,
+  readAt: row.readAt,
+  starred: row.starred,
+  hasAttachments: row.hasAttachments,
+  mailCount: row.mailCount,
+  unreadCount: row.unreadCount,
+  outgoing: row.isOutgoing,
+  ...(row.isOutgoing && {
+    scheduledAt: row.scheduledAt,
+    approverId: row.approverId,
+    rejectionComment: row.rejectionComment,
+    returnReason: row.returnReason,
+  }),
+});

@@ -1,0 +1,20 @@
+import { MAX_BODY_LENGTH } from '@intray/rules/limits.js';
+import { addDisplayNames, formatNamedAddress } from '@intray/rules/mail/recipients.js';
+import { sliceText } from '@intray/rules/text.js';
+import { indexItem } from '../../../common/search/indexing.js';
+
+/** Every reader searches the same text, so it holds neither Bcc nor secure content. */
+export function indexMail(tx, mail, { body, files }) {
+  const people = [
+    { name: mail.fromName, address: mail.fromAddress },
+    ...addDisplayNames(mail, [...mail.to, ...mail.cc]),
+  ];
+  const contentTexts = [sliceText(body, MAX_BODY_LENGTH), ...files.map((file) => file.name)];
+  return indexItem(tx, {
+    module: 'mail',
+    itemId: mail.id,
+    title: mail.subject || 'No subject',
+    texts: [...(mail.secure ? [] : contentTexts), people.map(formatNamedAddress).join(', ')],
+    createdAt: tx.clock.now(),
+  });
+}

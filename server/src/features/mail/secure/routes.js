@@ -1,0 +1,42 @@
+import {
+  extendSchema,
+  mailUnlockSchema,
+  newMailPasswordSchema,
+  revokeSchema,
+} from '@intray/rules/mail/schemas.js';
+import { createItemActionHandler } from '../routeHandlers.js';
+import { changeMailPassword } from './changePassword.js';
+import { unlockMail } from './memberUnlock.js';
+import { extendAccess, revokeAccess } from './senderControls.js';
+
+export const secureRoutes = [
+  {
+    method: 'POST',
+    url: '/mail/:id/unlock',
+    summary: 'Open a secure mail with its password',
+    body: mailUnlockSchema,
+    handle: ({ context, member, params, body }) => unlockMail(context, member, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/mail/:id/revoke',
+    summary: 'End the access of one or all recipients to a secure mail',
+    body: revokeSchema,
+    handle: createItemActionHandler(revokeAccess),
+  },
+  {
+    method: 'POST',
+    url: '/mail/:id/extend',
+    summary: 'Extend the links of a secure mail, or restore the access of one recipient',
+    body: extendSchema,
+    handle: createItemActionHandler(extendAccess),
+  },
+  {
+    method: 'POST',
+    url: '/mail/:id/password',
+    summary: 'Set a new password for a secure mail and its replies',
+    body: newMailPasswordSchema,
+    handle: ({ context, member, params, body }) =>
+      changeMailPassword(context, member, params.id, body),
+  },
+];

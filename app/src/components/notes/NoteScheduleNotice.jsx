@@ -1,0 +1,43 @@
+import { useAction } from '../../hooks/useAction';
+import { cancelNote } from '../../store/noteStore';
+import { requestConfirmation } from '../../store/overlayStore';
+import { useCompany } from '../../store/sessionStore';
+import { formatZonedInstant } from '../../utils/format';
+import NoticeStrip from '../common/NoticeStrip';
+
+/** Says when a scheduled note goes and lets its sender cancel it, or says that it was cancelled. */
+const NoteScheduleNotice = ({ note: { id, state, scheduledAt } }) => {
+  const { timeZone } = useCompany();
+  const [confirmCancellation] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Cancel this note?',
+      message: 'It will not be sent. You can still read it under Scheduled.',
+      confirmLabel: 'Cancel note',
+      cancelLabel: 'Keep it',
+    });
+    if (isConfirmed) await cancelNote(id);
+  });
+
+  if (state === 'sent') return null;
+  if (state === 'cancelled') {
+    return (
+      <NoticeStrip
+        tone="secondary"
+        icon="cancel"
+        title="Cancelled"
+        message="This note was not sent."
+      />
+    );
+  }
+  return (
+    <NoticeStrip
+      tone="action"
+      icon="clock-outline"
+      title="Scheduled"
+      message={formatZonedInstant(scheduledAt, timeZone)}
+      actions={[{ label: 'Cancel', onPress: confirmCancellation }]}
+    />
+  );
+};
+
+export default NoteScheduleNotice;

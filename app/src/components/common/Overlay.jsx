@@ -5,7 +5,7 @@ import ToastHost from './ToastHost';
 
 /**
  * A modal layer over a dimmed screen. Mount it to show it. A native modal covers the app's own
- * dialog and toast, so it has hosts of its own.
+ * dialog and toast, so it has hosts of its own. Toasts are at the top, clear of a sheet's fields.
  */
 const Overlay = ({ label, onClose, className = '', children }) => (
   <Modal
@@ -29,7 +29,7 @@ const Overlay = ({ label, onClose, className = '', children }) => (
       </View>
     </KeyboardAvoidingView>
     <ConfirmHost />
-    <ToastHost />
+    <ToastHost position="top" />
   </Modal>
 );
 

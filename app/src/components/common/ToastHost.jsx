@@ -7,16 +7,22 @@ import Icon from './Icon';
 
 // Clears the tab bar and a screen's footer.
 const BOTTOM_MARGIN = 84;
+// Clears the Close button of a full-height sheet.
+const TOP_MARGIN = 92;
 
-const ToastHost = () => (
-  <Toast
-    config={TOAST_CONFIG}
-    type="app"
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_MARGIN}
-    keyboardOffset={0}
-  />
-);
+const ToastHost = ({ position = 'bottom' }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="app"
+      position={position}
+      topOffset={insets.top + TOP_MARGIN}
+      bottomOffset={insets.bottom + BOTTOM_MARGIN}
+      keyboardOffset={0}
+    />
+  );
+};
 
 const ToastCard = ({ message, icon, tone, action, onHide }) => (
   <View

@@ -1,6 +1,6 @@
 import { sliceText } from '@intray/rules/text.js';
 import { useEffect, useState } from 'react';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { getDevice } from '../../services/device';
 import { showWarningToast } from '../../services/toasts';
 import { getFileIcon, isDisplayableImage, isPlainText } from '../../utils/fileTypes';
@@ -17,7 +17,7 @@ const FileContent = ({ localFile, isSecure }) => {
   const [hasFailed, setHasFailed] = useState(false);
   const { uri, name } = localFile;
 
-  if (hasFailed) return <NoPreview localFile={localFile} />;
+  if (hasFailed) return <NoPreview localFile={localFile} isSecure={isSecure} />;
   if (isDisplayableImage(localFile)) {
     return (
       <Image
@@ -33,7 +33,7 @@ const FileContent = ({ localFile, isSecure }) => {
   if (isPlainText(localFile))
     return <TextContent uri={uri} isSecure={isSecure} onError={setHasFailed} />;
   if (canView(localFile)) return <DocumentView uri={uri} name={name} />;
-  return <NoPreview localFile={localFile} />;
+  return <NoPreview localFile={localFile} isSecure={isSecure} />;
 };
 
 const TextContent = ({ uri, isSecure, onError }) => {
@@ -55,19 +55,27 @@ const TextContent = ({ uri, isSecure, onError }) => {
   );
 };
 
-const NoPreview = ({ localFile }) => (
-  <EmptyNotice
-    icon={getFileIcon(localFile.mime).icon}
-    title="No preview for this file"
-    action={{
-      label: 'Open in another app',
-      variant: 'outline',
-      onPress: () =>
-        getDevice()
-          .downloads.openInOtherApp(localFile)
-          .catch(() => showWarningToast('No app on this device can open this file')),
-    }}
-  />
-);
+const NoPreview = ({ localFile, isSecure }) => {
+  const notice = { icon: getFileIcon(localFile.mime).icon, title: 'No preview for this file' };
+  // Only Android has a view intent. Elsewhere `openInOtherApp` opens the share sheet.
+  if (isSecure && Platform.OS !== 'android') {
+    return (
+      <EmptyNotice
+        {...notice}
+        message="A secure file cannot be shared with another app. Ask the sender for a PDF or a picture."
+      />
+    );
+  }
+  const openInOtherApp = () =>
+    getDevice()
+      .downloads.openInOtherApp(localFile)
+      .catch(() => showWarningToast('No app on this device can open this file'));
+  return (
+    <EmptyNotice
+      {...notice}
+      action={{ label: 'Open in another app', variant: 'outline', onPress: openInOtherApp }}
+    />
+  );
+};
 
 export default FileContent;

@@ -33,10 +33,20 @@ export const timeZoneSchema = createLineSchema(MAX_NAME_LENGTH).test({
   skipAbsent: true,
 });
 
-export const signInSchema = yup.object({
-  companyCode: companyCodeSchema,
-  userId: userIdSchema,
-  password: existingPasswordSchema,
+export const loginSchema = yup.object({ companyCode: companyCodeSchema, userId: userIdSchema });
+
+export const signInSchema = loginSchema.shape({ password: existingPasswordSchema });
+
+export const codeRedemptionSchema = loginSchema.shape({
+  code: createLineSchema(MAX_NAME_LENGTH).required('Enter the code from the mail'),
+  newPassword: newPasswordSchema,
+});
+
+export const firstPasswordSchema = yup.object({ password: newPasswordSchema });
+
+export const recoveryEmailChangeSchema = yup.object({
+  recoveryEmail: recoveryEmailSchema.defined(),
+  currentPassword: existingPasswordSchema,
 });
 
 export const passwordChangeSchema = yup.object({

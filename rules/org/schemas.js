@@ -5,12 +5,14 @@ import {
   userIdSchema,
 } from '../accounts/schemas.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
+import { NOTIFICATION_MODULES } from '../modules.js';
 import {
   addressSchema,
   createLineSchema,
   createSetSchema,
   dateSchema,
   idSchema,
+  memberIdsSchema,
   nameInputSchema,
   yup,
 } from '../schemas.js';
@@ -21,15 +23,13 @@ import {
   MAX_UNIT_COUNT,
 } from './limits.js';
 
-export const MEMBER_ROLES = ['employee', 'admin'];
-
 export const memberFieldsSchema = nameInputSchema.shape({
   userId: userIdSchema,
   email: addressSchema.required('Enter a work address'),
   recoveryEmail: recoveryEmailSchema,
   title: createLineSchema(MAX_NAME_LENGTH),
   phone: createLineSchema(MAX_PHONE_LENGTH),
-  role: yup.string().oneOf(MEMBER_ROLES),
+  role: yup.string().oneOf(['employee', 'admin']),
 });
 
 export const newMemberSchema = memberFieldsSchema.shape({
@@ -59,4 +59,22 @@ export const companyChangesSchema = nameInputSchema.partial().shape({
   holidays: createSetSchema(dateSchema, MAX_HOLIDAY_COUNT),
   externalMailAllowed: yup.boolean(),
   externalMailApproverIds: createSetSchema(idSchema, MAX_EXTERNAL_MAIL_APPROVER_COUNT),
+});
+
+export const testMailSchema = yup.object({ to: addressSchema.required('Enter an address') });
+
+export const profileChangesSchema = memberFieldsSchema.pick(['phone']).shape({
+  mutedModules: createSetSchema(
+    yup.string().oneOf(NOTIFICATION_MODULES),
+    NOTIFICATION_MODULES.length,
+  ),
+});
+
+export const newGroupSchema = nameInputSchema.shape({ id: idSchema, memberIds: memberIdsSchema });
+
+export const groupChangesSchema = newGroupSchema.omit(['id']).partial();
+
+export const importQuerySchema = yup.object({
+  preview: yup.boolean().default(false),
+  firstPasswords: yup.boolean().default(false),
 });

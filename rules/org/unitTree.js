@@ -1,3 +1,9 @@
+import { formatCount } from '../text.js';
+import { MAX_UNIT_COUNT, MAX_UNIT_DEPTH } from './limits.js';
+
+export const UNIT_DEPTH_MESSAGE = `Units can be at most ${MAX_UNIT_DEPTH} levels deep`;
+export const UNIT_COUNT_MESSAGE = `A company can have at most ${formatCount(MAX_UNIT_COUNT, 'unit')}`;
+
 /** Returns a Map from each `parentId` (null for the top level) to its units, in the given order. */
 export function groupUnitsByParent(units) {
   const childrenByParentId = new Map();
@@ -24,3 +30,12 @@ export function flattenUnitTree(units, rootId = null) {
 
 /** Units with the same parent must differ in this key. */
 export const getUnitNameKey = (name) => name.normalize('NFC').toLowerCase();
+
+export const formatUnitPath = (path) => path.join(' / ');
+
+/** Returns the names in "Sales / Seoul" or "Sales > Seoul". */
+export const splitUnitPath = (text) =>
+  text
+    .split(/[/>]/)
+    .map((name) => name.trim())
+    .filter(Boolean);

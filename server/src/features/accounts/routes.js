@@ -1,8 +1,17 @@
-import { passwordChangeSchema, signInSchema } from '@intray/rules/accounts/schemas.js';
+import {
+  codeRedemptionSchema,
+  loginSchema,
+  passwordChangeSchema,
+  recoveryEmailChangeSchema,
+  signInSchema,
+} from '@intray/rules/accounts/schemas.js';
+import { profileChangesSchema } from '@intray/rules/org/schemas.js';
 import { endSession } from '../../common/sessions.js';
 import { runTransaction } from '../../lib/transactions.js';
 import { getAccount } from './account.js';
 import { changePassword } from './changePassword.js';
+import { redeemPasswordCode, requestPasswordCode } from './passwordRecovery.js';
+import { changeRecoveryEmail, updateProfile } from './profile.js';
 import { signIn } from './signIn.js';
 
 export const accountRoutes = [
@@ -30,10 +39,40 @@ export const accountRoutes = [
     handle: ({ context, member, body }) => changePassword(context, member, body),
   },
   {
+    method: 'POST',
+    url: '/auth/code',
+    summary: 'Mail a password code to the recovery address; the answer is the same for any login',
+    access: 'public',
+    body: loginSchema,
+    handle: ({ context, body }) => requestPasswordCode(context, body),
+  },
+  {
+    method: 'POST',
+    url: '/auth/code/redeem',
+    summary: 'Set a password with a mailed code',
+    access: 'public',
+    body: codeRedemptionSchema,
+    handle: ({ context, body }) => redeemPasswordCode(context, body),
+  },
+  {
     method: 'GET',
     url: '/me',
     summary: 'My member record and my company',
     access: 'session',
     handle: ({ context, member }) => getAccount(context, member.id),
+  },
+  {
+    method: 'PATCH',
+    url: '/me',
+    summary: 'Change my phone number or the modules that do not notify me',
+    body: profileChangesSchema,
+    handle: ({ context, member, body }) => updateProfile(context, member, body),
+  },
+  {
+    method: 'PUT',
+    url: '/me/recovery-email',
+    summary: 'Change or remove my recovery address',
+    body: recoveryEmailChangeSchema,
+    handle: ({ context, member, body }) => changeRecoveryEmail(context, member, body),
   },
 ];

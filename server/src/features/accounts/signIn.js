@@ -4,21 +4,26 @@ import { getAccountLockoutKey } from '../../common/accountPassword.js';
 import { verifyWithLockout } from '../../common/lockouts.js';
 import { createSession } from '../../common/sessions.js';
 import { ApiError } from '../../lib/errors.js';
+import { runTransaction } from '../../lib/transactions.js';
 import { getAccount } from './account.js';
+import { findLogin } from './logins.js';
 
-export async function signIn(context, { companyCode, userId, password }) {
-  // Always one row. PostgreSQL folds the case of an unknown login as it does for a known one.
-  const login = await context.db.queryRow(sql`
-    SELECT m.id AS member_id, m.password_hash, input.code, input.user_id
-    FROM (SELECT lower(${companyCode}) AS code, lower(${userId}) AS user_id) input
-    LEFT JOIN companies c ON lower(c.code) = input.code
-    LEFT JOIN members m ON m.company_id = c.id AND lower(m.user_id) = input.user_id AND m.active`);
-
-  const key = getAccountLockoutKey(login.memberId ?? JSON.stringify([login.code, login.userId]));
-  const { passwordHash } = login;
+export async function signIn(context, { password, ...login }) {
+  const { loginKey, memberId, passwordHash } = await findLogin(context, login);
+  const key = getAccountLockoutKey(loginKey);
   if (!(await verifyWithLockout(context, { key, passwordHash, password }))) {
-    throw new ApiError(401, ERROR_CODES.invalidCredentials, 'Invalid credentials');
+    throw createInvalidCredentialsError();
   }
-  const token = await createSession(context, login.memberId);
-  return { token, ...(await getAccount(context, login.memberId)) };
+
+  return runTransaction(context, async (tx) => {
+    // A reset or deactivation during the password check must not leave this session behind.
+    const unchangedMember = await tx.db.queryRow(sql`
+      SELECT id FROM members
+      WHERE id = ${memberId} AND password_hash = ${passwordHash} AND active FOR SHARE`);
+    if (!unchangedMember) throw createInvalidCredentialsError();
+    return { token: await createSession(tx, memberId), ...(await getAccount(tx, memberId)) };
+  });
 }
+
+const createInvalidCredentialsError = () =>
+  new ApiError(401, ERROR_CODES.invalidCredentials, 'Invalid credentials');

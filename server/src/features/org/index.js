@@ -1,15 +1,6 @@
-import { getDirectory } from './directory.js';
+import { orgRoutes } from './routes.js';
 
 export { createCompany } from './createCompany.js';
 export { listUnits } from './directory.js';
 
-export const orgFeature = {
-  routes: [
-    {
-      method: 'GET',
-      url: '/org',
-      summary: 'All units and members of my company',
-      handle: ({ context, member }) => getDirectory(context, member),
-    },
-  ],
-};
+export const orgFeature = { routes: orgRoutes };

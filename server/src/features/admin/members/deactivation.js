@@ -1,11 +1,13 @@
 import sql from 'sql-template-tag';
 import { runFeatureHooks } from '../../../common/hooks.js';
 import { endAllSessions } from '../../../common/sessions.js';
+import { revokePasswordCodes } from '../../accounts/index.js';
 import { saveCompanyChanges } from '../companySettings.js';
 
 /** Runs after the row of `member` has become inactive. */
 export async function completeDeactivation(tx, admin, company, member) {
   await endAllSessions(tx, [member.id]);
+  await revokePasswordCodes(tx, [member.id]);
   await tx.db.execute(sql`
     UPDATE units SET head_id = NULL WHERE company_id = ${company.id} AND head_id = ${member.id}`);
   await runFeatureHooks(tx, 'onMemberDeactivated', member);

@@ -8,7 +8,8 @@ import { createNotFoundError } from '../../../lib/errors.js';
 export async function getMemberAccount(context, admin, memberId) {
   const member = await context.db.queryRow(sql`
     SELECT ${PUBLIC_MEMBER_COLUMNS}, m.recovery_email, m.must_change_password,
-      m.password_hash IS NOT NULL AS has_password
+      m.password_hash IS NOT NULL AS has_password,
+      (SELECT mail_state FROM password_codes WHERE member_id = m.id) AS code_mail_state
     FROM members m WHERE m.id = ${memberId} AND m.company_id = ${admin.companyId}`);
   if (!member) throw createNotFoundError();
   return { ...member, lockedUntil: await getLockoutEnd(context, getAccountLockoutKey(memberId)) };

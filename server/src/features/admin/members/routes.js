@@ -1,6 +1,7 @@
 import { memberChangesSchema, newMemberSchema } from '@intray/rules/org/schemas.js';
 import { createMember } from './createMember.js';
 import { getMemberAccount } from './memberAccount.js';
+import { unlockMember } from './unlockMember.js';
 import { updateMember } from './updateMember.js';
 
 export const memberRoutes = [
@@ -23,5 +24,11 @@ export const memberRoutes = [
     summary: 'Change, deactivate or reactivate a member, or set a first password',
     body: memberChangesSchema,
     handle: ({ context, member, params, body }) => updateMember(context, member, params.id, body),
+  },
+  {
+    method: 'POST',
+    url: '/org/members/:id/unlock',
+    summary: 'Lift the lock that failed sign-ins caused',
+    handle: ({ context, member, params }) => unlockMember(context, member, params.id),
   },
 ];

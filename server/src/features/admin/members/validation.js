@@ -2,6 +2,9 @@ import { findMemberAddressErrors } from '@intray/rules/org/memberAddresses.js';
 import sql from 'sql-template-tag';
 import { assertNoFieldErrors } from '../../../lib/validation.js';
 
+export const LAST_ADMINISTRATOR_MESSAGE =
+  'This is the last administrator. Make someone else an administrator first.';
+
 /** Throws a 400 unless `member`, as it is about to be saved, fits `company` and its other members. */
 export async function assertValidMember(tx, company, member) {
   const errors = findMemberAddressErrors(member, company);

@@ -1,11 +1,12 @@
 import { MAX_UNIT_COUNT, MAX_UNIT_DEPTH } from '@intray/rules/org/limits.js';
-import { flattenUnitTree, getUnitNameKey } from '@intray/rules/org/unitTree.js';
-import { formatCount } from '@intray/rules/text.js';
+import {
+  flattenUnitTree,
+  getUnitNameKey,
+  UNIT_COUNT_MESSAGE,
+  UNIT_DEPTH_MESSAGE,
+} from '@intray/rules/org/unitTree.js';
 import { requireActiveMembers } from '../../../common/members.js';
 import { createFieldError, createInvalidError } from '../../../lib/errors.js';
-
-export const UNIT_DEPTH_MESSAGE = `Units can be at most ${MAX_UNIT_DEPTH} levels deep`;
-export const UNIT_COUNT_MESSAGE = `A company can have at most ${formatCount(MAX_UNIT_COUNT, 'unit')}`;
 
 /** Throws a 400 unless the company's `units` remain a valid tree once `unit` is saved. */
 export async function assertValidUnit(tx, units, unit) {

@@ -1,0 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '../limits.js';
+
+export const INVITATION_CODE_LIFETIME_MS = 7 * DAY_MS;
+export const RESET_CODE_LIFETIME_MS = 30 * MINUTE_MS;
+export const CODE_MAIL_RETRY_PERIOD_MS = 5 * DAY_MS;
+export const MAX_CODE_REQUESTS_PER_HOUR = 3;

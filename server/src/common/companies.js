@@ -6,3 +6,9 @@ export const getCompany = (context, companyId) =>
       c.external_mail_allowed, c.external_mail_approver_ids,
       ARRAY(SELECT domain FROM company_domains d WHERE d.company_id = c.id ORDER BY 1) AS domains
     FROM companies c WHERE c.id = ${companyId}`);
+
+/** Returns the company, locked until commit, to serialize checks that span several of its rows. */
+export async function lockCompany(tx, companyId) {
+  await tx.db.execute(sql`SELECT FROM companies WHERE id = ${companyId} FOR NO KEY UPDATE`);
+  return getCompany(tx, companyId);
+}

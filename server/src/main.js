@@ -1,8 +1,10 @@
 import closeWithGrace from 'close-with-grace';
 import { createDiskFileStore } from './adapters/diskFileStore.js';
+import { startSmtpListener } from './adapters/smtpListener.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
 import { createServer } from './createServer.js';
+import { createMailReceiver } from './features/incomingMail/index.js';
 import { createDatabase } from './lib/database.js';
 import { StartupError } from './lib/errors.js';
 import { createLog } from './lib/log.js';
@@ -26,13 +28,18 @@ async function startServer(settings) {
     const address = `${settings.host}:${settings.port}`;
     throw new StartupError(`HOST, PORT: cannot listen on ${address} (${error.code})`);
   });
+  const smtpListener =
+    settings.inboundSmtpPort === null
+      ? null
+      : await startSmtpListener({ settings, log, receiver: createMailReceiver(server.context) });
   await server.startJobs();
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: log }, async ({ err }) => {
     if (err) log.error({ err }, 'shutting down after an uncaught error');
+    await smtpListener?.close();
     await server.close();
   });
-  log.info({ url }, 'server started');
+  log.info({ url, smtpPort: smtpListener?.port }, 'server started');
 }
 
 try {

@@ -1,0 +1,73 @@
+import { unescape as decodePercentEscapes } from 'node:querystring';
+import { HTML_ATTRIBUTES } from '@intray/rules/incomingMail/htmlAttributes.js';
+import createPurifier from 'dompurify';
+import { JSDOM, VirtualConsole } from 'jsdom';
+import { toStorableText } from '../../../lib/validation.js';
+import { markQuotedHistory } from './quotedHistory.js';
+import { sanitizeCss } from './sanitizeCss.js';
+
+const LINK_PATTERN = /^(https?:\/\/|mailto:|tel:)/i;
+const REMOTE_URL_PATTERN = /^(https?:)?\/\//i;
+const CONTENT_ID_PATTERN = /^cid:/i;
+
+const toList = (words) => words.split(/\s+/);
+
+const PURIFIER_OPTIONS = {
+  ALLOWED_TAGS: toList(`a abbr address article aside b bdi big blockquote br caption center cite
+    code col colgroup dd del div dl dt em figcaption figure font footer h1 h2 h3 h4 h5 h6 header hr
+    i img ins kbd li mark ol p pre q rp rt ruby s section small span strike strong style sub sup
+    table tbody td tfoot th thead tr tt u ul wbr`),
+  ALLOWED_ATTR: toList(`align alt bgcolor border cellpadding cellspacing class color colspan dir
+    face height hidden href id lang role rowspan size span src start style title type valign width`),
+  ALLOW_DATA_ATTR: false,
+  WHOLE_DOCUMENT: true,
+  RETURN_DOM: true,
+};
+
+// jsdom's default console would print the style sheets that it cannot parse.
+const purifier = createPurifier(new JSDOM('', { virtualConsole: new VirtualConsole() }).window);
+
+// CSS is rewritten in hooks, so that DOMPurify's own checks see the final text.
+purifier.addHook('beforeSanitizeElements', (node) => {
+  if (node.localName === 'style') node.textContent = sanitizeCss(node.textContent, 'stylesheet');
+});
+purifier.addHook('uponSanitizeAttribute', (node, attribute) => {
+  if (attribute.attrName !== 'style') return;
+  attribute.attrValue = sanitizeCss(attribute.attrValue, 'declarationList');
+});
+
+/**
+ * Returns `html` as a fragment that runs nothing and loads nothing: no element keeps a `src`.
+ * Images and quoted history are marked with HTML_ATTRIBUTES. `files` are `{id, contentId}`.
+ */
+export function sanitizeHtml({ html, files, subject }) {
+  const root = purifier.sanitize(html, PURIFIER_OPTIONS);
+  const { head, body } = root.ownerDocument;
+  for (const image of [...body.getElementsByTagName('img')]) replaceImageSource(image, files);
+  for (const link of [...body.getElementsByTagName('a')]) {
+    if (!LINK_PATTERN.test(link.getAttribute('href'))) link.removeAttribute('href');
+  }
+  markQuotedHistory(body, subject);
+  return toStorableText(head.innerHTML.trim() + convertBodyToDiv(body).outerHTML);
+}
+
+function replaceImageSource(image, files) {
+  const source = image.getAttribute('src') ?? '';
+  image.removeAttribute('src');
+  if (REMOTE_URL_PATTERN.test(source)) {
+    // The app loads nothing over plain HTTP.
+    image.setAttribute(HTML_ATTRIBUTES.remoteUrl, source.replace(REMOTE_URL_PATTERN, 'https://'));
+    return;
+  }
+  const contentId = decodePercentEscapes(source.replace(CONTENT_ID_PATTERN, ''));
+  const file = contentId && files.find((candidate) => candidate.contentId === contentId);
+  if (file) image.setAttribute(HTML_ATTRIBUTES.fileId, file.id);
+}
+
+function convertBodyToDiv(body) {
+  const div = body.ownerDocument.createElement('div');
+  for (const { name, value } of body.attributes) div.setAttribute(name, value);
+  if (body.bgColor) div.style.backgroundColor ||= body.bgColor;
+  while (body.firstChild) div.append(body.firstChild);
+  return div;
+}

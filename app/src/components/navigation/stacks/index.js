@@ -2,6 +2,7 @@ import { adminStack } from './adminStack';
 import { approvalsStack } from './approvalsStack';
 import { archiveStack } from './archiveStack';
 import { homeStack } from './homeStack';
+import { incomingMailStack } from './incomingMailStack';
 import { mailboxStack } from './mailboxStack';
 import { mailSendingStack } from './mailSendingStack';
 import { moreStack } from './moreStack';
@@ -19,6 +20,7 @@ const STACKS = [
   approvalsStack,
   archiveStack,
   homeStack,
+  incomingMailStack,
   mailboxStack,
   mailSendingStack,
   moreStack,

@@ -1,0 +1,3 @@
+import SharedAddressesScreen from '../../../screens/incomingMail/SharedAddressesScreen';
+
+export const incomingMailStack = { screens: { SharedAddresses: SharedAddressesScreen } };

@@ -1,6 +1,6 @@
 import { markup } from '@intray/rules/html.js';
 
-export const renderCatcherPage = (messages) =>
+export const renderCatcherPage = (messages, notice) =>
   String(markup`<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -14,9 +14,16 @@ export const renderCatcherPage = (messages) =>
   h2 { margin: 0; font-size: 16px; }
   pre { white-space: pre-wrap; overflow-wrap: anywhere; font: inherit; }
   iframe { width: 100%; height: 420px; border: 1px solid #e5e7eb; border-radius: 12px; }
+  summary { padding: 12px 0; color: #2563eb; font-weight: 600; cursor: pointer; }
+  form, label { display: grid; gap: 8px; }
+  select, textarea, button { padding: 12px; border: 1px solid #e5e7eb; border-radius: 12px;
+    font: inherit; }
+  button { background: #2563eb; color: #fff; font-weight: 600; }
+  [role=status] { padding: 12px; border-radius: 12px; background: #dbeafe; color: #1d4ed8; }
 </style>
 <h1>Mail catcher</h1>
 <p>Mail for outside addresses stops here. Reload to see new mail.</p>
+${notice && markup`<p role="status">${notice}</p>`}
 ${messages.length > 0 ? messages.map(renderMessage) : markup`<p>Nothing has been caught yet.</p>`}
 </html>`);
 
@@ -30,4 +37,17 @@ const renderMessage = ({ index, recipients, mail }) => markup`
     (file, fileIndex) =>
       markup`<p><a href="/messages/${index}/files/${fileIndex}">${file.filename}</a></p>`,
   )}
+  ${renderReplyForm(index, recipients)}
 </article>`;
+
+const renderReplyForm = (index, recipients) => markup`
+<details>
+  <summary>Reply</summary>
+  <form method="post" action="/messages/${index}/reply">
+    <label>From
+      <select name="from">${recipients.map((address) => markup`<option>${address}</option>`)}</select>
+    </label>
+    <label>Message <textarea name="text" rows="4" required></textarea></label>
+    <button>Send reply</button>
+  </form>
+</details>`;

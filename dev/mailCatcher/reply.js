@@ -1,0 +1,14 @@
+import { sendComposedMessage } from '../localServer/smtpClient.js';
+
+/** Answers the caught `mail`, a mailparser result, through the server's SMTP listener. */
+export function sendReply(inboundSmtpPort, mail, { from, text }) {
+  const quotedText = (mail.text ?? '').trimEnd().replace(/^/gm, '> ');
+  return sendComposedMessage(inboundSmtpPort, {
+    from,
+    to: (mail.replyTo ?? mail.from).value,
+    subject: `Re: ${(mail.subject ?? '').replace(/^re: */i, '')}`,
+    text: `${text}\n\nOn ${mail.date.toUTCString()}, ${mail.from.text} wrote:\n${quotedText}\n`,
+    inReplyTo: mail.messageId,
+    references: [mail.references ?? [], mail.messageId].flat(),
+  });
+}

@@ -1,10 +1,11 @@
 import { archiveApi } from '../api/archive';
-import { defineQueuedAction } from '../services/sendQueue';
-import { uploadAttachments } from '../services/uploads';
-import { assertOnline } from './connectionStore';
+import { defineQueuedAction, useQueuedEntries } from '../services/sendQueue';
+import { releaseAttachments, uploadAttachment } from '../services/uploads';
 import { createCachedStore } from './createCachedStore';
 import { createListStore } from './createListStore';
+import { createStoreGroup } from './createStoreGroup';
 
+const UPLOAD_KIND = 'archive.upload';
 const refreshOn = ['archive.changed'];
 
 export const archiveListStore = createListStore({
@@ -25,52 +26,56 @@ export const archiveFolderStore = createListStore({
   refreshOn,
 });
 
-const queueMove = defineQueuedAction('archive.move', {
-  send: ({ id, folderId }) => archiveApi.updateItem(id, { folderId }),
-  onRefused: refreshArchive,
+const { defineWrite, refreshStores } = createStoreGroup([
+  archiveListStore,
+  archiveItemStore,
+  archiveFolderStore,
+]);
+
+export const createArchiveItem = defineWrite(archiveApi.createItem);
+export const updateArchiveItem = defineWrite(archiveApi.updateItem);
+export const deleteArchiveItem = defineWrite(archiveApi.deleteItem);
+export const createArchiveFolder = defineWrite(archiveApi.createFolder);
+export const renameArchiveFolder = defineWrite(archiveApi.renameFolder);
+export const deleteArchiveFolder = defineWrite(archiveApi.deleteFolder);
+
+/** Takes `{file, folderId}`. The file's `localId` becomes the item's id, so a retry adds no copy. */
+export const queueArchiveUpload = defineQueuedAction(UPLOAD_KIND, {
+  isSlow: true,
+  keepsRefused: true,
+  send: async ({ file, folderId }) =>
+    createArchiveItem({ id: file.localId, fileId: await uploadAttachment(file), folderId }),
+  onSent: (item, { file }) => releaseAttachments([file]),
 });
 
-export function moveArchiveItem(id, folderId) {
-  const applyMove = (item) => (item.id === id ? { ...item, folderId } : item);
-  archiveItemStore.updateAllData(applyMove);
-  archiveListStore.updateItems((items, params) =>
-    items.map(applyMove).filter((item) => !params?.folderId || item.folderId === params.folderId),
-  );
+export const useQueuedArchiveUploads = () => useQueuedEntries(UPLOAD_KIND);
+
+const queueMove = defineQueuedAction('archive.move', {
+  send: ({ id, folderId }) => archiveApi.updateItem(id, { folderId }),
+  onRefused: refreshStores,
+});
+
+export function moveArchiveItem(item, folderId) {
+  const { id } = item;
+  archiveItemStore.updateAllData((data) => (data.id === id ? { ...data, folderId } : data));
+  archiveListStore.updateItems((items, params) => {
+    const otherItems = items.filter((listedItem) => listedItem.id !== id);
+    const isListed = params.folderId
+      ? params.folderId === folderId
+      : otherItems.length < items.length;
+    return isListed ? [...otherItems, { ...item, folderId }].sort(compareNewestFirst) : otherItems;
+  });
+  adjustItemCount(item.folderId, -1);
+  adjustItemCount(folderId, 1);
   queueMove({ id, folderId });
 }
 
-/** A file's `localId` becomes its item's id, so a retry after a partial failure adds no duplicate. */
-export const uploadToArchive = (files, folderId) =>
-  sendChange(async () => {
-    const fileIds = await uploadAttachments(files);
-    for (const [index, { localId }] of files.entries()) {
-      await archiveApi.createItem({ id: localId, fileId: fileIds[index], folderId });
-    }
-  });
+const compareNewestFirst = (first, second) =>
+  Date.parse(second.createdAt) - Date.parse(first.createdAt);
 
-export const fileInArchive = (item) => sendChange(() => archiveApi.createItem(item));
-
-export const shareArchiveItem = (id, sharedWith) =>
-  sendChange(() => archiveApi.updateItem(id, { sharedWith }));
-
-export const deleteArchiveItem = (id) => sendChange(() => archiveApi.deleteItem(id));
-
-export const createArchiveFolder = (name) => sendChange(() => archiveApi.createFolder(name));
-
-export const renameArchiveFolder = (id, name) =>
-  sendChange(() => archiveApi.renameFolder(id, name));
-
-export const deleteArchiveFolder = (id) => sendChange(() => archiveApi.deleteFolder(id));
-
-async function sendChange(sendRequest) {
-  assertOnline();
-  const result = await sendRequest();
-  refreshArchive();
-  return result;
-}
-
-function refreshArchive() {
-  [archiveListStore, archiveItemStore, archiveFolderStore].forEach((store) =>
-    store.refreshWatched(),
+const adjustItemCount = (folderId, difference) =>
+  archiveFolderStore.updateItems((folders) =>
+    folders.map((folder) =>
+      folder.id === folderId ? { ...folder, itemCount: folder.itemCount + difference } : folder,
+    ),
   );
-}

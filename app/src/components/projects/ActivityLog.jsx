@@ -5,6 +5,7 @@ import { projectActivityStore } from '../../store/projectStore';
 import { formatInstant } from '../../utils/format';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
+import Card from '../common/Card';
 import PagedList from '../common/PagedList';
 
 const ActivityLog = ({ projectId }) => (
@@ -18,7 +19,7 @@ const ActivityLog = ({ projectId }) => (
 const ActivityRow = ({ activity: { actorId, text, createdAt } }) => {
   const { name } = useDirectory().getMember(actorId);
   return (
-    <View className="flex-row gap-3 px-4 py-2.5">
+    <Card className="mx-4 mt-2 flex-row">
       <Avatar name={name} size="small" />
       <View className="flex-1 gap-0.5">
         <AppText>
@@ -26,7 +27,7 @@ const ActivityRow = ({ activity: { actorId, text, createdAt } }) => {
         </AppText>
         <AppText variant="meta">{formatInstant(createdAt)}</AppText>
       </View>
-    </View>
+    </Card>
   );
 };
 

@@ -20,7 +20,7 @@ const TaskList = ({ project, onRefresh, onOpenTask }) => {
   const header = (
     <View className="gap-3 px-4 pb-3 pt-2">
       {tasks.length > 0 ? (
-        <Card>
+        <Card title={project.name}>
           <ProjectProgress project={project} percentVariant="figure" />
         </Card>
       ) : null}

@@ -1,1 +1,3 @@
-export const archiveFeature = {};
+import { archiveRoutes } from './routes.js';
+
+export const archiveFeature = { routes: archiveRoutes };

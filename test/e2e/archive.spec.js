@@ -1,0 +1,92 @@
+import { text as readText } from 'node:stream/consumers';
+import {
+  addRecipient,
+  chooseFile,
+  expectAccessible,
+  getButton,
+  getInput,
+  getText,
+  openModule,
+  setOffline,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+const FILE_NAME = '견적서 "final".txt';
+const FILE_TEXT = 'House espresso, 28,000 KRW';
+
+async function createItem(owner) {
+  const file = await owner.uploadFile({ name: 'Prices.txt', content: FILE_TEXT });
+  return owner.post('/archive', { fileId: file.id });
+}
+
+async function uploadFile(page) {
+  const file = { name: FILE_NAME, mimeType: 'text/plain', buffer: Buffer.from(FILE_TEXT) };
+  await getButton(page, 'Upload').first().click();
+  await chooseFile(page, getButton(page, 'Files'), file);
+}
+
+async function chooseItemAction(page, label) {
+  await getButton(page, 'Options for Prices.txt').click();
+  await getButton(page, label).click();
+}
+
+test('an uploaded file is previewed and downloads unchanged', async ({ company, openApp }) => {
+  const page = await openApp(company.admin);
+  await openModule(page, 'Archive');
+  await expect(getText(page, 'Nothing filed yet')).toBeVisible();
+  await uploadFile(page);
+  await getButton(page, /^견적서/).click();
+  await expect(getText(page, FILE_TEXT)).toBeVisible();
+  await expectAccessible(page);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Download').click(),
+  ]);
+  expect(await readText(await download.createReadStream())).toBe(FILE_TEXT);
+});
+
+test('a file picked offline is uploaded once on reconnect', async ({ company, openApp }) => {
+  const page = await openApp(company.admin);
+  await openModule(page, 'Archive');
+  await setOffline(page, true);
+  await uploadFile(page);
+  await expect(getText(page, 'Uploads when you are online')).toBeVisible();
+
+  await setOffline(page, false);
+  await expect(getButton(page, `Options for ${FILE_NAME}`)).toBeVisible();
+  expect((await company.admin.get('/archive')).items).toHaveLength(1);
+});
+
+test('an item is moved into a new folder', async ({ company, openApp }) => {
+  await createItem(company.admin);
+  const page = await openApp(company.admin);
+  await openModule(page, 'Archive');
+  await chooseItemAction(page, 'Move to folder');
+  await getButton(page.getByRole('dialog'), 'New folder').click();
+  await getInput(page, 'Name').fill('Price lists');
+  await getButton(page, 'Create folder').click();
+  await page.getByRole('radio', { name: 'Price lists' }).click();
+  await expectAccessible(page);
+
+  await getButton(page, 'Price lists 1 item').click();
+  await expect(getText(page, 'Prices.txt')).toBeVisible();
+});
+
+test('a colleague sees a shared item until its owner deletes it', async ({ company, openApp }) => {
+  await createItem(company.admin);
+  const colleaguePage = await openApp(await company.addMember('Mina Seo'));
+  await openModule(colleaguePage, 'Archive');
+  await getButton(colleaguePage, /^Shared with me/).click();
+  const page = await openApp(company.admin);
+  await openModule(page, 'Archive');
+
+  await chooseItemAction(page, 'Share with members');
+  await addRecipient(page, 'Shared with', 'Mina Seo');
+  await getButton(page, 'Save').click();
+  await expect(getText(colleaguePage, 'Shared by Ada Admin')).toBeVisible();
+
+  await chooseItemAction(page, 'Delete');
+  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await expect(getText(colleaguePage, 'Nothing shared with you yet')).toBeVisible();
+});

@@ -6,7 +6,10 @@ import { rootNavigation } from '../services/navigation';
 import { showToast } from '../services/toasts';
 import { directoryStore } from '../store/directoryStore';
 import { homeStore } from '../store/homeStore';
+import { signatureStore } from '../store/mailStore';
 import { notificationListStore, openNotification } from '../store/notificationStore';
+
+const SESSION_STORES = [directoryStore, homeStore, signatureStore];
 
 /** Runs what a session needs on every screen: the socket, shared data and notifications. */
 export function useLiveSession(token) {
@@ -15,8 +18,7 @@ export function useLiveSession(token) {
     const { pushChannel } = getDevice();
     const stopFunctions = [
       startConnection(token),
-      directoryStore.watchKey(directoryStore.toKey()),
-      homeStore.watchKey(homeStore.toKey()),
+      ...SESSION_STORES.map((store) => store.watchKey(store.toKey())),
       pushChannel.onNotification(showNotification),
       pushChannel.register(),
     ];

@@ -58,6 +58,14 @@ export function createCachedStore({ name, load, refreshOn = [], toCachedValue = 
     return refresh.promise;
   }
 
+  /** Resolves to the data at hand, or else fetches it. Rejects if there is none. */
+  async function loadKeyData(key) {
+    if (getKeyData(key) === undefined) await refreshKey(key);
+    const { data, error } = useEntries.getState()[key];
+    if (data === undefined) throw error;
+    return data;
+  }
+
   async function runRefresh(key, refresh) {
     const isCurrent = () => refreshesByKey.get(key) === refresh;
     try {
@@ -143,6 +151,7 @@ export function createCachedStore({ name, load, refreshOn = [], toCachedValue = 
     refreshWatched,
     refresh: (params) => refreshKey(toKey(params)),
     getData: (params) => getKeyData(toKey(params)),
+    loadData: (params) => loadKeyData(toKey(params)),
     setData: (params, data) => setKeyData(toKey(params), data),
     /** Replaces the data of every loaded entry with `update(data, params)`. */
     updateAllData(update) {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import IconButton from '../common/IconButton';
 import TextField from './TextField';
 
-const PasswordField = (props) => {
-  const [isRevealed, setIsRevealed] = useState(false);
+const PasswordField = ({ isInitiallyRevealed = false, ...props }) => {
+  const [isRevealed, setIsRevealed] = useState(isInitiallyRevealed);
   return (
     <TextField
       icon="lock-outline"

@@ -1,1 +1,6 @@
-export const mailSendingStack = { tabScreens: {}, screens: {} };
+import MailApprovalScreen from '../../../screens/mailSending/MailApprovalScreen';
+import MailComposeScreen from '../../../screens/mailSending/MailComposeScreen';
+
+export const mailSendingStack = {
+  screens: { MailCompose: MailComposeScreen, MailApproval: MailApprovalScreen },
+};

@@ -1,3 +1,4 @@
+import { format, parseISO } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 import { DAY_MS } from './limits.js';
 
@@ -30,6 +31,9 @@ export function isValidTimeZone(timeZone) {
 
 export const addDaysToDate = (date, dayCount) =>
   new Date(toUtcMidnight(date).getTime() + dayCount * DAY_MS).toISOString().slice(0, 10);
+
+/** Formats `date` as "Mar 5, 2030", for text that is stored. */
+export const formatFullDate = (date) => format(parseISO(date), 'MMM d, yyyy');
 
 export const getWeekday = (date) => toUtcMidnight(date).getUTCDay() || 7;
 

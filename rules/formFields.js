@@ -1,5 +1,4 @@
-import { format, parseISO } from 'date-fns';
-import { isValidDate } from './dates.js';
+import { formatFullDate, isValidDate } from './dates.js';
 import {
   MAX_FORM_CHOICE_COUNT,
   MAX_FORM_FIELD_COUNT,
@@ -85,7 +84,7 @@ function parseFormValue(field, input) {
 export function formatFormValue(field, value) {
   if (value === undefined || value === null) return '';
   if (field.type === 'number') return `${formatNumber(value)} ${field.unit ?? ''}`.trim();
-  if (field.type === 'date') return format(parseISO(value), 'MMM d, yyyy');
+  if (field.type === 'date') return formatFullDate(value);
   if (field.type === 'yesNo') return value ? 'Yes' : 'No';
   return value;
 }

@@ -1,4 +1,4 @@
-import { formatFormValue } from '@intray/rules/formFields.js';
+import { formatFullDate } from '@intray/rules/dates.js';
 import { isTaskDone, TASK_STATUS_LABELS } from '@intray/rules/projects/tasks.js';
 import { getMember } from '../../common/members.js';
 import { notifyMembers } from '../../common/notifications.js';
@@ -39,7 +39,7 @@ async function describeAssignment(tx, { title, assigneeId }) {
 const describeDueDate = ({ title, dueDate }) =>
   dueDate === null
     ? `removed the due date of “${title}”`
-    : `set the due date of “${title}” to ${formatFormValue({ type: 'date' }, dueDate)}`;
+    : `set the due date of “${title}” to ${formatFullDate(dueDate)}`;
 
 function notifyAssignee(tx, actor, project, task) {
   const text = `${actor.name} assigned you “${task.title}” in ${project.name}`;

@@ -19,6 +19,7 @@ import { projectsFeature } from './features/projects/index.js';
 import { reportsFeature } from './features/reports/index.js';
 import { roomsFeature } from './features/rooms/index.js';
 import { searchFeature } from './features/search/index.js';
+import { securePageFeature } from './features/securePage/index.js';
 import { createHttpServer } from './lib/http/createHttpServer.js';
 import { createJobRunner } from './lib/jobs.js';
 import { prepareDatabase } from './lib/migrations.js';
@@ -34,6 +35,7 @@ const features = [
   searchFeature,
   mailFeature,
   incomingMailFeature,
+  securePageFeature,
   reportsFeature,
   approvalsFeature,
   notesFeature,

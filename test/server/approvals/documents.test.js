@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { SECOND_MS } from '@intray/rules/limits.js';
 import { createApprovalFixture, decideApproval, EXPENSE_FIELDS } from '../../support/approvals.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -108,6 +109,30 @@ for (const [action, filter] of Object.entries({ return: 'drafted', reject: 'reje
     assert.deepEqual(await listFiltersWithItems(author), [filter]);
   });
 }
+
+test('mail and documents page together under To approve, newest first', async () => {
+  const { author, firstApprover, submitApproval } = await createApprovalFixture(company);
+  const submitMail = () =>
+    author.post('/mail', {
+      to: [company.admin.email],
+      subject: 'Price list',
+      body: 'For next year',
+      approverId: firstApprover.id,
+    });
+  const expectedIds = [];
+  for (const submitItem of [submitMail, submitApproval, submitMail, submitMail, submitApproval]) {
+    await server.setTime(server.clock.now().getTime() + SECOND_MS);
+    expectedIds.unshift((await submitItem()).id);
+  }
+
+  const listedIds = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await firstApprover.get(`/approvals?filter=toApprove&limit=2&cursor=${cursor}`);
+    listedIds.push(...page.items.map((item) => item.id));
+    cursor = page.nextCursor;
+  }
+  assert.deepEqual(listedIds, expectedIds);
+});
 
 test('Home counts a document only for its current approver', async () => {
   const { firstApprover, secondApprover, submitApproval } = await createApprovalFixture(company);

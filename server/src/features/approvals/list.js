@@ -1,10 +1,18 @@
 import { getCurrentApproverId } from '@intray/rules/approvals/flow.js';
 import { getApprovalExcerpt, getApprovalTitle } from '@intray/rules/approvals/text.js';
+import { formatCount } from '@intray/rules/text.js';
 import sql, { empty } from 'sql-template-tag';
-import { mapPage, queryPage } from '../../lib/paging.js';
+import { encodeCursor, mapPage, queryPage } from '../../lib/paging.js';
+import { listMailAwaitingApproval } from '../mail/index.js';
 import { APPROVAL_COLUMNS } from './load.js';
 
-export const listApprovals = (context, member, query) => listDocuments(context, member, query);
+/** A row's `type` is the link type that opens it. */
+export async function listApprovals(context, member, query) {
+  const documentPage = await listDocuments(context, member, query);
+  if (query.filter !== 'toApprove') return documentPage;
+  const mailPage = await listMailAwaitingApproval(context, member, query);
+  return mergePages([documentPage, mapPage(mailPage, presentMailRow)], query.limit);
+}
 
 async function listDocuments(context, member, query) {
   const page = await queryPage(context, {
@@ -19,6 +27,18 @@ async function listDocuments(context, member, query) {
   return mapPage(page, presentDocumentRow);
 }
 
+// Each list is sorted by (time, id), so one cursor continues all of them.
+function mergePages(pages, limit) {
+  const rows = pages.flatMap((page) => page.items).sort(compareNewestFirst);
+  const items = rows.slice(0, limit);
+  const hasMore = rows.length > limit || pages.some((page) => page.nextCursor);
+  const lastItem = items.at(-1);
+  return { items, nextCursor: hasMore ? encodeCursor([lastItem.updatedAt, lastItem.id]) : null };
+}
+
+const compareNewestFirst = (first, second) =>
+  second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1);
+
 const presentDocumentRow = (approval) => ({
   type: 'approval',
   id: approval.id,
@@ -31,6 +51,22 @@ const presentDocumentRow = (approval) => ({
   createdAt: approval.createdAt,
   updatedAt: approval.updatedAt,
 });
+
+const presentMailRow = (mail) => ({
+  type: 'mailApproval',
+  id: mail.id,
+  authorId: mail.senderId,
+  title: mail.subject || 'No subject',
+  excerpt: `To ${describeRecipients(mail)}`,
+  state: 'pending',
+  createdAt: mail.submittedAt,
+  updatedAt: mail.submittedAt,
+});
+
+function describeRecipients({ to: [firstAddress], recipientCount }) {
+  if (!firstAddress) return formatCount(recipientCount, 'recipient');
+  return recipientCount > 1 ? `${firstAddress} and ${recipientCount - 1} more` : firstAddress;
+}
 
 export const countPendingApprovals = (context, member) =>
   context.db.queryRow(sql`

@@ -28,7 +28,7 @@ const ApprovalComposeScreen = ({ navigation, route }) => {
   const author = useCurrentMember();
   const [initialValues] = useState(() => getInitialValues(route.params));
   const { returnReason } = initialValues.source;
-  const definition = useDefinition(initialValues.source, author);
+  const { definition, isTemplateDeleted } = useDefinition(initialValues.source, author);
   const form = useAppForm(createComposerSchema(definition), initialValues);
   const { submitDraft, discardDraft } = useDraft(approvalDrafts, id, form);
 
@@ -51,6 +51,12 @@ const ApprovalComposeScreen = ({ navigation, route }) => {
     >
       <ScrollBody>
         {returnReason ? <NoticeStrip icon="undo-variant" {...returnReason} /> : null}
+        {isTemplateDeleted ? (
+          <NoticeStrip
+            title="This template was deleted"
+            message="Copy what you need into a new document."
+          />
+        ) : null}
         <FormFieldInputs control={form.control} fields={definition.fields} />
         <AttachmentField control={form.control} />
         <ApprovalLineField
@@ -63,7 +69,13 @@ const ApprovalComposeScreen = ({ navigation, route }) => {
         />
       </ScrollBody>
       <FooterBar>
-        <AppButton label="Submit" isLoading={isSubmitting} onPress={submit} className="flex-1" />
+        <AppButton
+          label="Submit"
+          disabled={isTemplateDeleted}
+          isLoading={isSubmitting}
+          onPress={submit}
+          className="flex-1"
+        />
       </FooterBar>
     </Screen>
   );
@@ -77,9 +89,11 @@ function getInitialValues({ id, source, values = {}, attachments = [] }) {
 
 // Until its first submission gives it a version, a document follows changes to its template.
 function useDefinition({ definition, version }, author) {
-  const { data: templates = [] } = useCachedData(approvalTemplateStore);
+  const { data: templates } = useCachedData(approvalTemplateStore);
+  if (version || !templates) return { definition };
   const template = templates.find(({ id }) => id === definition.templateId);
-  return template && !version ? getTemplateDefinition(template, author.id) : definition;
+  if (!template) return { definition, isTemplateDeleted: true };
+  return { definition: getTemplateDefinition(template, author.id) };
 }
 
 function createComposerSchema(definition) {

@@ -1,6 +1,7 @@
 import { templateSchema } from '@intray/rules/approvals/schemas.js';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import ApprovalLineField from '../../components/approvals/ApprovalLineField';
 import AppButton from '../../components/common/AppButton';
 import FooterBar from '../../components/common/FooterBar';
@@ -31,8 +32,12 @@ const ApprovalTemplateEditorScreen = ({ route }) => {
   const isNew = !route.params?.template;
   const [template] = useState(route.params?.template ?? createEmptyTemplate);
   const form = useAppForm(templateSchema, template);
-  const { control } = form;
+  const { control, clearErrors } = form;
   const closeScreen = useDiscardGuard(form);
+
+  // Whether the default line may be empty depends on `lineEditable`.
+  const lineEditable = useWatch({ control, name: 'lineEditable' });
+  useEffect(() => clearErrors('defaultLine'), [lineEditable, clearErrors]);
 
   const [submit, isSubmitting] = useSubmit(form, async (values) => {
     await saveApprovalTemplate(values, { isNew });

@@ -66,8 +66,7 @@ const NoteComposeScreen = ({ navigation, route }) => {
           label="To"
           isEligible={(member) => member.id !== sender.id}
         />
-        <TextField control={control} name="body" label="Note" size="page" />
-        <AttachmentField control={control} />
+        <TextField control={control} name="body" label="Note" size="paragraph" />
         <Card>
           <SwitchField
             control={control}
@@ -80,6 +79,7 @@ const NoteComposeScreen = ({ navigation, route }) => {
           <Divider />
           <SendTimeField control={control} name="scheduledAt" />
         </Card>
+        <AttachmentField control={control} />
       </ScrollBody>
       <FooterBar>
         <AppButton

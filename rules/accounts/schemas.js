@@ -22,7 +22,8 @@ export const newPasswordSchema = yup
   .max(MAX_ACCOUNT_PASSWORD_LENGTH)
   .required('Enter a password');
 
-export const recoveryEmailSchema = addressSchema
+/** An address typed into one input, where blank text means null. */
+export const addressInputSchema = addressSchema
   .transform((value) => (typeof value === 'string' && value.trim() === '' ? null : value))
   .nullable();
 
@@ -45,7 +46,7 @@ export const codeRedemptionSchema = loginSchema.shape({
 export const firstPasswordSchema = yup.object({ password: newPasswordSchema });
 
 export const recoveryEmailChangeSchema = yup.object({
-  recoveryEmail: recoveryEmailSchema.defined(),
+  recoveryEmail: addressInputSchema.defined(),
   currentPassword: existingPasswordSchema,
 });
 

@@ -1,13 +1,12 @@
 import {
+  addressInputSchema,
   newPasswordSchema,
-  recoveryEmailSchema,
   timeZoneSchema,
   userIdSchema,
 } from '../accounts/schemas.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { NOTIFICATION_MODULES } from '../modules.js';
 import {
-  addressSchema,
   createLineSchema,
   createSetSchema,
   dateSchema,
@@ -25,8 +24,8 @@ import {
 
 export const memberFieldsSchema = nameInputSchema.shape({
   userId: userIdSchema,
-  email: addressSchema.required('Enter a work address'),
-  recoveryEmail: recoveryEmailSchema,
+  email: addressInputSchema.required('Enter a work address'),
+  recoveryEmail: addressInputSchema,
   title: createLineSchema(MAX_NAME_LENGTH),
   phone: createLineSchema(MAX_PHONE_LENGTH),
   role: yup.string().oneOf(['employee', 'admin']),
@@ -36,7 +35,7 @@ export const newMemberSchema = memberFieldsSchema.shape({
   id: idSchema,
   unitId: idSchema.nullable(),
   active: yup.boolean(),
-  password: newPasswordSchema.optional(),
+  password: newPasswordSchema.transform((value) => (value === '' ? undefined : value)).optional(),
 });
 
 export const memberChangesSchema = newMemberSchema.omit(['id']).partial();
@@ -61,7 +60,7 @@ export const companyChangesSchema = nameInputSchema.partial().shape({
   externalMailApproverIds: createSetSchema(idSchema, MAX_EXTERNAL_MAIL_APPROVER_COUNT),
 });
 
-export const testMailSchema = yup.object({ to: addressSchema.required('Enter an address') });
+export const testMailSchema = yup.object({ to: addressInputSchema.required('Enter an address') });
 
 export const profileChangesSchema = memberFieldsSchema.pick(['phone']).shape({
   mutedModules: createSetSchema(

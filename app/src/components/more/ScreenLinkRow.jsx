@@ -2,7 +2,7 @@ import { openScreen } from '../../services/navigation';
 import ListRow from '../common/ListRow';
 
 const ScreenLinkRow = ({ screen, ...rowProps }) => (
-  <ListRow aria-label={rowProps.title} onPress={() => openScreen(screen)} {...rowProps} />
+  <ListRow onPress={() => openScreen(screen)} {...rowProps} />
 );
 
 export default ScreenLinkRow;

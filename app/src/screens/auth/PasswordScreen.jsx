@@ -1,10 +1,11 @@
 import { passwordChangeSchema } from '@intray/rules/accounts/schemas.js';
-import { MIN_ACCOUNT_PASSWORD_LENGTH } from '@intray/rules/limits.js';
+import NewPasswordField from '../../components/auth/NewPasswordField';
 import AppButton from '../../components/common/AppButton';
 import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
 import ScrollBody from '../../components/common/ScrollBody';
 import PasswordField from '../../components/fields/PasswordField';
+import CredentialResetNotice from '../../components/more/CredentialResetNotice';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { showToast } from '../../services/toasts';
 import { changePassword, signOut } from '../../store/sessionStore';
@@ -26,6 +27,7 @@ const PasswordScreen = ({ navigation, route }) => {
       leading={isRequired ? null : undefined}
     >
       <ScrollBody>
+        <CredentialResetNotice />
         <NoticeStrip
           tone="action"
           icon="information"
@@ -41,14 +43,7 @@ const PasswordScreen = ({ navigation, route }) => {
           label="Current password"
           autoComplete="current-password"
         />
-        <PasswordField
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          hint={`At least ${MIN_ACCOUNT_PASSWORD_LENGTH} characters`}
-          autoComplete="new-password"
-          onSubmitEditing={submit}
-        />
+        <NewPasswordField control={form.control} onSubmitEditing={submit} />
         <AppButton label="Save password" isLoading={isSubmitting} onPress={submit} />
         {isRequired ? <AppButton variant="text" label="Sign out" onPress={signOut} /> : null}
       </ScrollBody>

@@ -2,26 +2,19 @@ import { signInSchema } from '@intray/rules/accounts/schemas.js';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import LoginFields from '../../components/auth/LoginFields';
 import AppButton from '../../components/common/AppButton';
 import AppText from '../../components/common/AppText';
 import Logo from '../../components/common/Logo';
 import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
 import PasswordField from '../../components/fields/PasswordField';
-import TextField from '../../components/fields/TextField';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { usePreferenceStore } from '../../store/preferenceStore';
 import { signIn, useSessionStore } from '../../store/sessionStore';
 import { getErrorMessage } from '../../utils/errors';
 
-const IDENTIFIER_INPUT_PROPS = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-};
-
-const SignInScreen = () => {
+const SignInScreen = ({ navigation }) => {
   const insets = useSafeAreaInsets();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const companyCode = usePreferenceStore((state) => state.companyCode);
@@ -37,6 +30,11 @@ const SignInScreen = () => {
       setErrorMessage(getErrorMessage(error));
     }
   });
+
+  function openWithLogin(screen) {
+    const { password, ...login } = form.getValues();
+    navigation.navigate(screen, { login });
+  }
 
   return (
     <Screen header={<View style={{ height: insets.top }} />}>
@@ -58,23 +56,7 @@ const SignInScreen = () => {
               message="Sign in again. Your drafts are kept."
             />
           ) : null}
-          <TextField
-            control={form.control}
-            name="companyCode"
-            label="Company code"
-            icon="domain"
-            onSubmitEditing={() => form.setFocus('userId')}
-            {...IDENTIFIER_INPUT_PROPS}
-          />
-          <TextField
-            control={form.control}
-            name="userId"
-            label="User ID"
-            icon="account-outline"
-            autoComplete="username"
-            onSubmitEditing={() => form.setFocus('password')}
-            {...IDENTIFIER_INPUT_PROPS}
-          />
+          <LoginFields form={form} onDone={() => form.setFocus('password')} />
           <PasswordField
             control={form.control}
             name="password"
@@ -89,6 +71,18 @@ const SignInScreen = () => {
             </View>
           ) : null}
           <AppButton label="Sign in" isLoading={isSubmitting} onPress={submit} className="mt-2" />
+          <View className="flex-row flex-wrap justify-center">
+            <AppButton
+              variant="text"
+              label="Forgot password"
+              onPress={() => openWithLogin('RequestCode')}
+            />
+            <AppButton
+              variant="text"
+              label="I have a code"
+              onPress={() => openWithLogin('RedeemCode')}
+            />
+          </View>
         </View>
       </ScrollView>
     </Screen>

@@ -27,7 +27,7 @@ const MoreScreen = () => {
         <ScreenLinkRow
           screen="MyProfile"
           title="Profile"
-          subtitle="Your details, phone number and recovery address"
+          subtitle="Phone number and recovery address"
           icon="account-circle-outline"
         />
         <ScreenLinkRow
@@ -40,7 +40,7 @@ const MoreScreen = () => {
         <ScreenLinkRow
           screen="NotePin"
           title="PIN for secure notes"
-          subtitle="Set or change it"
+          subtitle="Set or change your PIN"
           icon="dialpad"
           tone="good"
         />

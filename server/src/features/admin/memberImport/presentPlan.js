@@ -8,6 +8,7 @@ export const presentPlan = (plan) => ({
   errorCount: plan.errors.length,
   addedUserIds: plan.additions.map(({ after }) => after.userId),
   changedUserIds: plan.changes.map(({ after }) => after.userId),
+  invitationCount: plan.additions.filter(({ after }) => after.recoveryEmail).length,
   addedUnits: plan.newUnits.map(({ path }) => formatUnitPath(path)),
   ignoredColumns: plan.ignoredColumns,
 });

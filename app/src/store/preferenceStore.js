@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Settings of the device, not of a member. `appearance` is 'system', 'light' or 'dark'. */
 export const usePreferenceStore = create(
-  persist(() => ({ appearance: 'system', companyCode: '' }), {
+  persist(() => ({ appearance: 'system', companyCode: '', dismissedResetId: null }), {
     name: 'intray/preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

@@ -7,6 +7,7 @@ import ScrollBody from '../../components/common/ScrollBody';
 import GreetingCard from '../../components/home/GreetingCard';
 import ModuleGrid from '../../components/home/ModuleGrid';
 import UnsentDrafts from '../../components/home/UnsentDrafts';
+import CredentialResetNotice from '../../components/more/CredentialResetNotice';
 import DailyReportPrompt from '../../components/reports/DailyReportPrompt';
 import { MODULES } from '../../constants/modules';
 import { useCachedData } from '../../hooks/useCachedData';
@@ -38,6 +39,7 @@ const HomeScreen = () => {
       <RefreshFailureStrip source={{ ...home, data: summary }} />
       <ScrollBody onRefresh={home.refresh}>
         <GreetingCard />
+        <CredentialResetNotice />
         <UnsentDrafts />
         <DailyReportPrompt />
         <View className="flex-row flex-wrap gap-3">

@@ -24,3 +24,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,28 +1,15 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { after, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { createApiClient } from '../../../dev/localServer/apiClient.js';
 import { startServerProcess } from '../../../dev/localServer/serverProcess.js';
 import { createConnectionConfig } from '../../../server/src/lib/database.js';
 import { parseSettings } from '../../../server/src/settings.js';
+import { runCreateCompany } from '../../support/createCompanyCommand.js';
 import { createRandomName, createTestEnvironment } from '../../support/testServer.js';
-
-const COMMAND_URL = new URL('../../../server/src/createCompanyCommand.js', import.meta.url);
 
 const { env, dispose } = await createTestEnvironment();
 after(dispose);
-
-function runCreateCompany({ code, password, timeZone = 'Asia/Seoul' }) {
-  const options = `--code ${code} --name Acme --domain ${code}.example --time-zone ${timeZone}
-    --admin-id ${code} --admin-name Ada --admin-email ada@${code}.example`;
-  return spawnSync(process.execPath, [fileURLToPath(COMMAND_URL), ...options.split(/\s+/)], {
-    env: { ...process.env, ...env },
-    input: `${password}\n`,
-    encoding: 'utf8',
-  });
-}
 
 const INVALID_SETTINGS = [
   ['DATABASE_URL', ''],
@@ -49,7 +36,7 @@ test('a remote database needs TLS unless its address says otherwise', () => {
 
 test('the administrator from company:create signs in on the production server', async (t) => {
   const login = { code: createRandomName('company'), password: createRandomName('password-') };
-  assert.equal(runCreateCompany(login).status, 0);
+  assert.equal(runCreateCompany(env, login).status, 0);
   const server = await startServerProcess(env);
   t.after(() => server.stop());
   const { member } = await createApiClient(server.url).post('/auth/sign-in', {
@@ -61,7 +48,7 @@ test('the administrator from company:create signs in on the production server', 
 });
 
 test('company:create names the option that is wrong', () => {
-  const { stderr } = runCreateCompany({
+  const { stderr } = runCreateCompany(env, {
     code: createRandomName('company'),
     password: createRandomName('password-'),
     timeZone: 'Mars/Olympus',

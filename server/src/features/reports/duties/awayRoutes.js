@@ -1,0 +1,26 @@
+import { awayPeriodSchema } from '@intray/rules/reports/schemas.js';
+import { pageQuerySchema } from '@intray/rules/schemas.js';
+import { addAwayPeriod, deleteAwayPeriod, listAwayPeriods } from './awayPeriods.js';
+
+export const awayRoutes = [
+  {
+    method: 'GET',
+    url: '/away-dates',
+    summary: 'List my away periods',
+    query: pageQuerySchema,
+    handle: ({ context, member, query }) => listAwayPeriods(context, member, query),
+  },
+  {
+    method: 'POST',
+    url: '/away-dates',
+    summary: 'Add a period in which I owe no reports',
+    body: awayPeriodSchema,
+    handle: ({ context, member, body }) => addAwayPeriod(context, member, body),
+  },
+  {
+    method: 'DELETE',
+    url: '/away-dates/:id',
+    summary: 'Delete one of my away periods',
+    handle: ({ context, member, params }) => deleteAwayPeriod(context, member, params.id),
+  },
+];

@@ -48,6 +48,7 @@ CREATE TABLE reports (
   form_values jsonb NOT NULL,
   title text NOT NULL,
   body text NOT NULL,
+  -- The outside addresses of all versions together.
   external_emails text[] NOT NULL DEFAULT '{}',
   FOREIGN KEY (company_id, author_id) REFERENCES members (company_id, id),
   FOREIGN KEY (form_id, form_version) REFERENCES report_form_versions
@@ -93,6 +94,14 @@ CREATE TABLE report_revisions (
   body text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   UNIQUE (report_id, version)
+);
+
+CREATE TABLE report_outside_copies (
+  report_id uuid NOT NULL REFERENCES reports,
+  version integer NOT NULL,
+  mail_id uuid NOT NULL UNIQUE REFERENCES mails,
+  external_emails text[] NOT NULL,
+  PRIMARY KEY (report_id, version)
 );
 
 CREATE TABLE report_drafts (

@@ -24,8 +24,7 @@ export async function getReport(context, member, id) {
     readers,
     revisions,
     comments: await listComments(context, id),
-    outsideCopies:
-      report.authorId === member.id ? await listOutsideCopies(context, member, id) : [],
+    outsideCopies: report.authorId === member.id ? await listOutsideCopies(context, id) : [],
   };
 }
 

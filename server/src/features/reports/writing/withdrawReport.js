@@ -22,7 +22,7 @@ export const withdrawReport = (context, author, id) =>
     await removeReaders(tx, [id], readerIds);
     await removeIndexedItem(tx, id);
     await deleteNotifications(tx, id, readerIds);
-    await cancelOutsideCopies(tx, author, id);
+    await cancelOutsideCopies(tx, id);
     await publishFilingChange(tx, author, readerIds);
     return getReport(tx, author, id);
   });

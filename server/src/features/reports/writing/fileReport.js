@@ -1,0 +1,39 @@
+import { getZonedDate } from '@intray/rules/dates.js';
+import sql from 'sql-template-tag';
+import { getCompany } from '../../../common/companies.js';
+import { runTransaction } from '../../../lib/transactions.js';
+import { parseFormContent } from '../forms/formQueries.js';
+import { getReport } from '../reading/reportDetail.js';
+import { assertOnlyDaily } from './dailyUniqueness.js';
+import { claimDraft, consumeDraft } from './drafts.js';
+import { publishVersion } from './publishVersion.js';
+import { assertSameSubmission, hashSubmission } from './repeats.js';
+
+export const fileReport = (context, author, input) =>
+  runTransaction(context, async (tx) => {
+    const { id, draft } = await claimDraft(tx, author, input.id);
+    const filed = await tx.db.queryRow(sql`SELECT submission_hash FROM reports WHERE id = ${id}`);
+    if (filed) {
+      assertSameSubmission(filed, input);
+      return getReport(tx, author, id);
+    }
+    if (draft) await consumeDraft(tx, author, draft, input);
+    await insertReport(tx, author, id, input);
+    await publishVersion(tx, author, id, input);
+    return getReport(tx, author, id);
+  });
+
+async function insertReport(tx, author, id, input) {
+  const { type, formId, title, body, needsAnswer } = input;
+  const now = tx.clock.now();
+  const { timeZone } = await getCompany(tx, author.companyId);
+  const reportDate = input.reportDate ?? getZonedDate(now, timeZone);
+  const { form, values } = await parseFormContent(tx, author, input);
+  await assertOnlyDaily(tx, author, { id, type, formId, reportDate });
+  await tx.db.execute(sql`
+    INSERT INTO reports (id, company_id, author_id, submission_hash, type, report_date, form_id,
+      form_version, form_values, title, body, needs_answer, created_at, updated_at, filed_at)
+    VALUES (${id}, ${author.companyId}, ${author.id}, ${hashSubmission(input)}, ${type},
+      ${reportDate}, ${formId}, ${form?.version}, ${JSON.stringify(values)}, ${title}, ${body},
+      ${needsAnswer}, ${now}, ${now}, ${now})`);
+}

@@ -1,0 +1,21 @@
+import { createHash } from 'node:crypto';
+import { ERROR_CODES } from '@intray/rules/errorCodes.js';
+import { createConflictError } from '../../../lib/errors.js';
+
+// A file may be uploaded again for a retry, so only the number of files is compared.
+export function hashSubmission(input) {
+  const { title, body, values, reportDate, internalRecipientIds, externalEmails } = input;
+  const content = [title, body, values, reportDate, internalRecipientIds, externalEmails];
+  const json = JSON.stringify([...content, input.attachmentIds.length]);
+  return createHash('sha256').update(json).digest('base64url');
+}
+
+/**
+ * Throws a 409 unless `input` repeats the `earlier` submission of its id. A draft that was changed
+ * after a lost response, or on another device, must not be answered as if its text had been filed.
+ */
+export function assertSameSubmission(earlier, input) {
+  if (earlier.submissionHash === hashSubmission(input)) return;
+  const message = 'This draft was already filed, with other text';
+  throw createConflictError(message, ERROR_CODES.versionConflict);
+}

@@ -1,0 +1,26 @@
+import { normalizeAddress } from '@intray/rules/addresses.js';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
+import { showToast } from '../../../services/toasts';
+import { blockSender } from '../../../store/mailboxSettingsStore';
+import { MOVE_TO_JUNK } from '../mailActions';
+
+export const canBlockSender = (mail) =>
+  mail.external && Boolean(normalizeAddress(mail.from.address));
+
+/** Returns a function that asks, blocks the sender of `mail` and moves the conversation to Junk. */
+export function useBlockSender(mail, onAction) {
+  const [confirmBlock] = useConfirmedAction(
+    {
+      title: 'Block this sender?',
+      message: `This conversation and new mail from ${mail.from.address} go to Junk.`,
+      confirmLabel: 'Block',
+      icon: 'account-cancel',
+    },
+    async () => {
+      await blockSender(mail.from.address);
+      if (mail.folder === 'junk') showToast('Sender blocked');
+      else onAction(MOVE_TO_JUNK);
+    },
+  );
+  return confirmBlock;
+}

@@ -1,0 +1,104 @@
+import { isSearchableQuery } from '@intray/rules/search.js';
+import { useCallback, useState } from 'react';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { getRowKey } from '../../../store/mailboxRows';
+import PagedList from '../../common/PagedList';
+import Screen from '../../common/Screen';
+import { useMailActions } from '../useMailActions';
+import { createEmptyFolderNotice, createNoMatchNotice } from './emptyNotices';
+import FolderHeader from './FolderHeader';
+import MailListHeader from './MailListHeader';
+import MailRow from './MailRow';
+import SelectionHeader from './SelectionHeader';
+import { useMailList } from './useMailList';
+import { useRowSelection } from './useRowSelection';
+
+/**
+ * Lists `folder`. `openRow` is the row shown beside the list, if any. `onOpenRow` and
+ * `onActionApplied` must keep their identity, or every mounted row renders again.
+ */
+const MailFolderView = ({ folder, openRow, onOpenRow, onActionApplied, onOpenMenu }) => {
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState();
+  const [swipedRowKey, setSwipedRowKey] = useState(null);
+  const debouncedText = useDebouncedValue(searchText.trim());
+  const q = isSearchableQuery(debouncedText) ? debouncedText : undefined;
+  const list = useMailList({ folder: folder.id, filter, q });
+  const { selectedRows, isSelected, toggleRow, selectAll, clearSelection } = useRowSelection(
+    list.items,
+  );
+  const isSelecting = selectedRows.length > 0;
+
+  const finishAction = useCallback(
+    (action, rows) => {
+      clearSelection();
+      onActionApplied(action, rows);
+    },
+    [clearSelection, onActionApplied],
+  );
+  const [runAction, moveSheet] = useMailActions(finishAction);
+  const closeSwipedRow = useCallback(() => setSwipedRowKey(null), []);
+
+  function getRowPressHandler() {
+    if (isSelecting) return toggleRow;
+    return swipedRowKey ? closeSwipedRow : onOpenRow;
+  }
+
+  function showAll() {
+    setSearchText('');
+    setFilter(undefined);
+  }
+
+  const renderRow = (row) => (
+    <MailRow
+      row={row}
+      query={q}
+      isSelecting={isSelecting}
+      isSelected={isSelected(row)}
+      isOpen={openRow !== null && getRowKey(row) === getRowKey(openRow)}
+      isSwiped={!isSelecting && getRowKey(row) === swipedRowKey}
+      onPress={getRowPressHandler()}
+      onToggleSelection={toggleRow}
+      onSwipedKeyChange={setSwipedRowKey}
+      onAction={runAction}
+    />
+  );
+
+  const header = isSelecting ? (
+    <SelectionHeader
+      rows={selectedRows}
+      onAction={runAction}
+      onSelectAll={selectAll}
+      onClear={clearSelection}
+    />
+  ) : (
+    <FolderHeader folder={folder} onOpenMenu={onOpenMenu} />
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        list={list}
+        header={
+          <MailListHeader
+            folder={folder}
+            searchText={searchText}
+            onSearch={setSearchText}
+            filter={filter}
+            onFilter={setFilter}
+          />
+        }
+        renderItem={renderRow}
+        empty={
+          filter || q
+            ? createNoMatchNotice(folder, { filter, q }, showAll)
+            : createEmptyFolderNotice(folder)
+        }
+        onScrollBeginDrag={closeSwipedRow}
+      />
+      {moveSheet}
+    </Screen>
+  );
+};
+
+export default MailFolderView;

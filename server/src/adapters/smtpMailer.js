@@ -1,8 +1,10 @@
 import { isLoopbackHost } from '@intray/rules/hosts.js';
 import { SECOND_MS } from '@intray/rules/limits.js';
 import nodemailer from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const MAX_ENCODED_WORD_LENGTH = 60;
 const DEFAULT_SEND_TIMEOUT_MS = 60 * SECOND_MS;
 
 export function createSmtpMailer(smtpUrl) {
@@ -31,6 +33,10 @@ export function createSmtpMailer(smtpUrl) {
      * When `message.signal` aborts, the connection ends at whatever stage it has reached.
      */
     sendMessage: ({ signal = AbortSignal.timeout(DEFAULT_SEND_TIMEOUT_MS), ...message }) =>
-      transport.sendMail({ ...message, signal }),
+      transport.sendMail({ ...message, subject: escapeSubject(message.subject), signal }),
   };
 }
+
+// nodemailer leaves an ASCII subject as it is, and readers would decode any "=?...?=" in it.
+const escapeSubject = (subject) =>
+  subject?.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;

@@ -7,6 +7,7 @@ import { findMailRow } from '../records/mailRows.js';
 import { findPasswordRow } from '../records/passwordRows.js';
 import { countApprovalRequests, presentOutcome } from './outcome.js';
 import { isCurrentApprover } from './requests.js';
+import { diffTexts } from './textDiff.js';
 
 const REVIEWED_FIELDS = [
   'to',
@@ -44,8 +45,11 @@ async function findPreviousReview(context, member, mail) {
     before: values[field],
     after: mail[field],
   })).filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
-  return { ...decision, changes };
+  return { ...decision, changes: changes.map(addBodyDiff) };
 }
+
+const addBodyDiff = (change) =>
+  change.field === 'body' ? { ...change, parts: diffTexts(change.before, change.after) } : change;
 
 /** Seals what the approver saw of `mail`, with the `event` of their decision. */
 export async function sealReview(tx, mail, event) {

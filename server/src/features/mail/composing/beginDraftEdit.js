@@ -35,7 +35,8 @@ async function lockStoredMail(tx, sender, mailId) {
 
 // The password is left out, because it is kept only as an argon2id hash.
 function hashRequest(tx, operation, input) {
-  const { password, editorId, editedAt, holdSeconds, ...fields } = input;
+  const { password, editorId, editedAt, holdSeconds, ...content } = input;
+  const fields = operation === 'save' ? { ...content, editedAt } : content;
   return tx.keys.computeHmac(operation + JSON.stringify(fields, Object.keys(fields).sort()));
 }
 

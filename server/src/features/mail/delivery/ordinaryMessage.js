@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { addDisplayNames } from '@intray/rules/mail/recipients.js';
 import { listAttachedFileRows } from '../../../common/files/attachments.js';
 import { openFileContent, presentFile } from '../../../common/files/storage.js';
@@ -6,24 +7,17 @@ import { readContent } from '../records/content.js';
 /** Sends `mail` with its content to the addresses of `deliveries`. Bcc is only in the envelope. */
 export async function sendOrdinaryMessage(context, { mail, deliveries, signal }) {
   const { body, html } = await readContent(context, mail.id);
-  const attachments = [];
-  try {
-    for (const fileRow of await listAttachedFileRows(context, [mail.id])) {
-      attachments.push(await openAttachment(context, fileRow));
-    }
-    return await context.mailer.sendMessage({
-      ...buildCommonFields(mail, deliveries),
-      to: addDisplayNames(mail, mail.to),
-      cc: addDisplayNames(mail, mail.cc),
-      subject: mail.subject,
-      text: body,
-      html: html ?? undefined,
-      attachments,
-      signal,
-    });
-  } finally {
-    for (const { content } of attachments) content.destroy();
-  }
+  const fileRows = await listAttachedFileRows(context, [mail.id]);
+  return context.mailer.sendMessage({
+    ...buildCommonFields(mail, deliveries),
+    to: addDisplayNames(mail, mail.to),
+    cc: addDisplayNames(mail, mail.cc),
+    subject: mail.subject,
+    text: body,
+    html: html ?? undefined,
+    attachments: fileRows.map((fileRow) => buildAttachment(context, fileRow)),
+    signal,
+  });
 }
 
 /** Returns the nodemailer fields that a mail and its secure notice share. */
@@ -36,7 +30,7 @@ export const buildCommonFields = (mail, deliveries) => ({
   references: mail.referenceIds,
 });
 
-async function openAttachment(context, fileRow) {
+function buildAttachment(context, fileRow) {
   const { name, mime } = presentFile(context, fileRow);
   // Base64 keeps every byte, and MIME forbids it for the composite types.
   const isCompositeType = /^(message|multipart)\//.test(mime);
@@ -45,6 +39,11 @@ async function openAttachment(context, fileRow) {
     contentType: isCompositeType ? 'application/octet-stream' : mime,
     contentDisposition: 'attachment',
     contentTransferEncoding: 'base64',
-    content: await openFileContent(context, fileRow),
+    content: Readable.from(readFileChunks(context, fileRow), { objectMode: false }),
   };
+}
+
+// A generator, so that a file is opened only once the relay is ready for its bytes.
+async function* readFileChunks(context, fileRow) {
+  yield* await openFileContent(context, fileRow);
 }

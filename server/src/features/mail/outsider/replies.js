@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { MAIL_ERROR_CODES } from '@intray/rules/mail/errorCodes.js';
 import { MAX_REPLIES_PER_LINK, MAX_UPLOADS_PER_LINK } from '@intray/rules/mail/limits.js';
 import { createReplySubject } from '@intray/rules/mail/replies.js';
 import sql from 'sql-template-tag';
@@ -34,8 +36,22 @@ export const sendReply = (context, unlockToken, input) =>
     if (replies.length > MAX_REPLIES_PER_LINK) {
       throw createLimitError(`${MAX_REPLIES_PER_LINK} replies`);
     }
-    return replies.find((reply) => reply.id === id);
+    const reply = replies.find((candidate) => candidate.id === id);
+    if (!hasSameContent(reply, input)) {
+      throw createConflictError(
+        'An earlier version of this reply was already sent',
+        MAIL_ERROR_CODES.alreadySent,
+      );
+    }
+    return reply;
   });
+
+const hasSameContent = (reply, input) =>
+  reply?.body === input.body &&
+  isDeepStrictEqual(
+    reply.attachments.map((file) => file.id),
+    input.attachmentIds,
+  );
 
 /** Returns the replies sent through a link, oldest first. */
 export async function listReplies(context, { mail, delivery }) {

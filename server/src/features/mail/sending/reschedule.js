@@ -35,6 +35,7 @@ async function changeSendTime(tx, mail, scheduledAt, expectedVersion) {
   await withdrawApprovalRequest(tx, mail);
   const changedMail = await updateMailRow(tx, mail, {
     ...changes,
+    state: mail.approverId ? 'awaitingApproval' : 'scheduled',
     version: mail.version + 1,
     submittedAt: tx.clock.now(),
     history: appendHistory(tx, mail, { type: 'rescheduled', actorId: mail.senderId, scheduledAt }),

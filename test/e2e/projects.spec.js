@@ -137,3 +137,40 @@ test('a mention in a comment leads the colleague to the comment', async ({ compa
   await getButton(colleaguePage, /mentioned you in Spring expo/).click();
   await expect(getText(colleaguePage, /^Cups are late @Mina Seo/)).toBeVisible();
 });
+
+test('text typed while a comment is being sent is kept', async ({ company, openApp }) => {
+  await createProject(company.admin, []);
+  const page = await openApp(company.admin);
+  await openProject(page);
+  await page.getByRole('radio', { name: 'Comments' }).click();
+  const input = getInput(page, 'Write a comment');
+  await page.route('**/comments', async (route) => {
+    await input.fill('Cups are late. So are lids.');
+    await route.continue();
+  });
+
+  await input.fill('Cups are late. ');
+  await getButton(page, 'Send').click();
+  await expect(input).toHaveValue('So are lids.');
+});
+
+test('a comment edited after a lost response is not taken for a repeat', async ({
+  company,
+  openApp,
+}) => {
+  const path = await createProject(company.admin, []);
+  const page = await openApp(company.admin);
+  await openProject(page);
+  await page.getByRole('radio', { name: 'Comments' }).click();
+  const loseResponse = async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 504 });
+  await page.route('**/comments', loseResponse, { times: 1 });
+  await getInput(page, 'Write a comment').fill('Cups are late');
+  await getButton(page, 'Send').click();
+  await expect(getText(page, /^Not sent/)).toBeVisible();
+
+  await getInput(page, 'Write a comment').fill('Lids are late');
+  await getButton(page, 'Send').click();
+  await expect(getInput(page, 'Write a comment')).toHaveValue('');
+  expect((await company.admin.get(path)).comments.at(-1).text).toBe('Lids are late');
+});

@@ -90,3 +90,18 @@ test('a colleague sees a shared item until its owner deletes it', async ({ compa
   await getButton(page.getByRole('alertdialog'), 'Delete').click();
   await expect(getText(colleaguePage, 'Nothing shared with you yet')).toBeVisible();
 });
+
+test('a preview that failed offline loads on reconnect', async ({ company, openApp }) => {
+  await createItem(company.admin);
+  const page = await openApp(company.admin);
+  await openModule(page, 'Archive');
+  await getButton(page, /^Prices.txt/).click();
+  await expect(getText(page, FILE_TEXT)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await setOffline(page, true);
+  await getButton(page, /^Prices.txt/).click();
+  await expect(getText(page, 'Connection required')).toBeVisible();
+
+  await setOffline(page, false);
+  await expect(getText(page, FILE_TEXT)).toBeVisible();
+});

@@ -1,6 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { filesApi } from '../api/files';
 import { getDevice } from '../services/device';
+import { connectionEvents } from '../store/connectionStore';
+import { isConnectionError } from '../utils/errors';
 
 /**
  * Downloads a file and returns `{data, error, refresh}`, where `data` is `{uri, name, mime}`.
@@ -29,6 +31,9 @@ export function useDownloadedFile({ id, path, name, mime }, { unlockToken, isSec
     setResult({});
     setAttemptCount(attemptCount + 1);
   }
+
+  const retryAfterReconnect = useEffectEvent(() => isConnectionError(result.error) && refresh());
+  useEffect(() => connectionEvents.addListener('catchUp', () => retryAfterReconnect()), []);
 
   return { ...result, refresh };
 }

@@ -11,7 +11,6 @@ export async function getApprovalSnapshot(context, member, id) {
 
   return {
     title: approval.title,
-    authorId: author.id,
     authorName: author.name,
     createdAt: approval.createdAt,
     text: [

@@ -1,0 +1,74 @@
+import { useMemo, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useMarkRoomRead } from '../../hooks/useMarkRoomRead';
+import { useMessageHistory } from '../../hooks/useMessageHistory';
+import { useQueuedMessages } from '../../store/messageQueue';
+import { getNewestSequence } from '../../utils/messageHistory';
+import EmptyNotice from '../common/EmptyNotice';
+import LoadPlaceholder from '../common/LoadPlaceholder';
+import RefreshFailureStrip from '../common/RefreshFailureStrip';
+import ChatComposer from './ChatComposer';
+import ChatMessageList from './ChatMessageList';
+
+/** A room's messages and composer. With `messageId` it opens at that message. */
+const RoomChat = ({ room, messageId, onShowLatest }) => {
+  const listRef = useRef(null);
+  const history = useMessageHistory(room.id, messageId);
+  const queuedMessages = useQueuedMessages(room.id);
+  const sentMessages = history.data?.messages;
+  const isInPast = Boolean(messageId) && history.newerPage.exists;
+  const messages = useMemo(
+    () => (isInPast ? sentMessages : appendQueuedMessages(sentMessages ?? [], queuedMessages)),
+    [isInPast, sentMessages, queuedMessages],
+  );
+  useMarkRoomRead(room.id, history.data && getNewestSequence(history.data));
+
+  function showLatest() {
+    if (isInPast) onShowLatest();
+    else listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  const isLoading = !history.data && !history.error;
+  return (
+    <>
+      <View className="w-full max-w-3xl flex-1 self-center">
+        <RefreshFailureStrip source={history} />
+        {isLoading || messages.length === 0 ? (
+          <ChatPlaceholder history={history} />
+        ) : (
+          <ChatMessageList
+            key={history.data?.key}
+            ref={listRef}
+            messages={messages}
+            history={history}
+            targetId={messageId}
+            onShowLatest={showLatest}
+          />
+        )}
+      </View>
+      <ChatComposer room={room} onQueued={showLatest} />
+    </>
+  );
+};
+
+const ChatPlaceholder = ({ history }) => (
+  <ScrollView>
+    {history.data ? (
+      <EmptyNotice
+        icon="message-text-outline"
+        title="No messages yet"
+        message="Write the first one below. Type @ to bring someone in."
+      />
+    ) : (
+      <LoadPlaceholder error={history.error} onRetry={history.refresh} />
+    )}
+  </ScrollView>
+);
+
+// message.new can arrive before the acknowledgement that removes a message from the queue.
+function appendQueuedMessages(sentMessages, queuedMessages) {
+  const sentIds = new Set(sentMessages.map(({ id }) => id));
+  return [...sentMessages, ...queuedMessages.filter(({ id }) => !sentIds.has(id))];
+}
+
+export default RoomChat;

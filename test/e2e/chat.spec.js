@@ -16,6 +16,12 @@ import {
 import { expect, test } from './support/fixtures.js';
 import { getRoomCard, openRoom } from './support/rooms.js';
 
+const TEXT_FILE = {
+  name: 'plan.txt',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('Roast on Monday'),
+};
+
 const getMessageList = (page) => page.getByLabel('Messages', { exact: true });
 const getMessage = (page, text) => getMessageList(page).getByText(text, { exact: true });
 
@@ -134,6 +140,42 @@ test('a refused message shows why and does not block the next one', async ({
   await expectAccessible(page);
 });
 
+test('the newest message stays in view during a burst', async ({ company, openApp }) => {
+  const { ana, ben, room } = await createRoomFixture(company);
+  const page = await openApp(ben);
+  await openRoom(page, room.name);
+  await sendNumberedMessages(ana, room, 60);
+  await expect(getMessage(page, 'Message 60')).toBeInViewport();
+});
+
+test('the newest message stays in view when the list shrinks, as for a keyboard', async ({
+  company,
+  openApp,
+}) => {
+  const { ana, ben, room } = await createRoomFixture(company);
+  await sendNumberedMessages(ana, room, 30);
+  const page = await openApp(ben);
+  await openRoom(page, room.name);
+  await expect(getMessage(page, 'Message 30')).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(getMessage(page, 'Message 30')).toBeInViewport();
+});
+
+test('a stalled chat upload does not keep other lists from loading', async ({
+  company,
+  openApp,
+}) => {
+  const { ben, room } = await createRoomFixture(company);
+  const page = await openApp(ben);
+  await page.route('**/files', () => {});
+  await openRoom(page, room.name);
+  await attachFile(page, TEXT_FILE);
+  await expect(getText(page, /^Pending$/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Notifications');
+  await expect(getText(page, 'Ana added you to Launch')).toBeVisible();
+});
+
 test('the unread badge follows new messages and clears on reading', async ({
   company,
   openApp,
@@ -158,11 +200,7 @@ test('an emoticon and a file reach the other member', async ({ company, openApp 
   await openRoom(benPage, room.name);
   await getButton(anaPage, 'Emoticons').click();
   await getButton(anaPage, 'Coffee').click();
-  await attachFile(anaPage, {
-    name: 'plan.txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from('Roast on Monday'),
-  });
+  await attachFile(anaPage, TEXT_FILE);
 
   await expect(benPage.getByRole('img', { name: 'Coffee' })).toBeVisible();
   await getMessage(benPage, 'plan.txt').click();

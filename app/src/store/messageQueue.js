@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
+import { openScreen, rootNavigation } from '../services/navigation';
 import { defineQueuedAction, removeQueuedEntry, useQueuedEntries } from '../services/sendQueue';
 import { sendSocketRequest } from '../services/socket';
+import { showWarningToast } from '../services/toasts';
 import { releaseAttachments, uploadAttachment } from '../services/uploads';
 import { storeMessage } from './messageStore';
 import { getAccount } from './sessionStore';
@@ -18,6 +20,13 @@ const queueMessage = defineQueuedAction(QUEUE_KIND, {
   onSent(message, queuedMessage) {
     storeMessage(message);
     releaseMessageFile(queuedMessage);
+  },
+  onRefused({ roomId }) {
+    if (rootNavigation.getCurrentRoute().params?.id === roomId) return;
+    showWarningToast('A chat message was not sent', {
+      label: 'Open',
+      onPress: () => openScreen('Room', { id: roomId }),
+    });
   },
 });
 

@@ -1,36 +1,32 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useScrollPinning } from '../../hooks/useScrollPinning';
 import { useIsOnline } from '../../store/connectionStore';
 import AppButton from '../common/AppButton';
 import IconButton from '../common/IconButton';
 import ChatMessageRow from './ChatMessageRow';
 
-// Within this fraction of the list's height from the end, new messages scroll into view.
-const FOLLOW_THRESHOLD = 0.3;
+const START_AT_BOTTOM = { startRenderingFromBottom: true };
 
 /** Shows `messages`, oldest first, starting at `targetId` or else at the end. */
-const ChatMessageList = ({ ref, messages, history, targetId, onShowLatest }) => {
+const ChatMessageList = ({ ref, messages, history, targetId, isInPast, onShowLatest }) => {
   const { olderPage, newerPage } = history;
+  const listRef = useRef(null);
   const isOnline = useIsOnline();
   const [initialIndex] = useState(() => findInitialIndex(messages, targetId));
-  const [isNearEnd, setIsNearEnd] = useState(true);
-  // Set only by scrolling, so that a page of newer messages does not pull the list to its end.
-  const [isFollowing, setIsFollowing] = useState(!newerPage.exists);
-
-  function trackScrollPosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isNear = distanceFromEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setIsNearEnd(isNear);
-    if (isNear && !newerPage.exists) setIsFollowing(true);
-  }
+  const { isPinned, pinToEnd, scrollProps } = useScrollPinning(listRef, {
+    startsPinned: !targetId || targetId === messages[messages.length - 1].id,
+    canPin: !isInPast,
+  });
+  useImperativeHandle(ref, () => ({ pinToEnd }));
 
   const getPageLoader = (page) => (page.exists && isOnline ? page.load : undefined);
 
   return (
     <View className="flex-1">
       <FlashList
-        ref={ref}
+        ref={listRef}
         aria-label="Messages"
         tabIndex={0}
         data={messages}
@@ -44,29 +40,26 @@ const ChatMessageList = ({ ref, messages, history, targetId, onShowLatest }) => 
           />
         )}
         initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: isFollowing ? FOLLOW_THRESHOLD : undefined,
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={START_AT_BOTTOM}
         ListHeaderComponent={<PageButton label="Earlier messages" page={olderPage} />}
         ListFooterComponent={<PageButton label="Later messages" page={newerPage} />}
         onStartReached={getPageLoader(olderPage)}
         onStartReachedThreshold={1}
         onEndReached={getPageLoader(newerPage)}
-        onScroll={trackScrollPosition}
         keyboardShouldPersistTaps="handled"
+        {...scrollProps}
       />
-      {newerPage.exists || !isNearEnd ? (
-        <View className="absolute bottom-3 right-3">
+      {isPinned ? null : (
+        <View className="absolute bottom-3 right-3 rounded-full border border-line bg-card shadow-soft dark:border-secondary dark:bg-card-dark">
           <IconButton
-            variant="primary"
+            variant="plain"
+            tone="action"
             icon="chevron-double-down"
             label="Go to the latest message"
             onPress={onShowLatest}
           />
         </View>
-      ) : null}
+      )}
     </View>
   );
 };

@@ -7,9 +7,9 @@ import { discardQueuedMessage } from '../../store/messageQueue';
 import { useCurrentMember } from '../../store/sessionStore';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import { formatPlainDate } from '../../utils/format';
+import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
-import NoticeStrip from '../common/NoticeStrip';
 import StatePill from '../common/StatePill';
 import ChatMessageContent from './ChatMessageContent';
 
@@ -58,15 +58,19 @@ const ChatMessageRow = ({ message, previousMessage, nextMessage, isTarget }) => 
 };
 
 const RefusalNotice = ({ message }) => (
-  <NoticeStrip
-    tone="danger"
-    title="Not sent"
-    message={message.errorMessage}
-    actions={[
-      { label: 'Retry', onPress: () => retryQueuedEntry(message.queueEntryId) },
-      { label: 'Delete', onPress: () => discardQueuedMessage(message) },
-    ]}
-  />
+  <View className="items-end">
+    <AppText tone="danger" className="text-right">
+      Not sent: {message.errorMessage}
+    </AppText>
+    <View className="flex-row">
+      <AppButton variant="text" label="Delete" onPress={() => discardQueuedMessage(message)} />
+      <AppButton
+        variant="text"
+        label="Retry"
+        onPress={() => retryQueuedEntry(message.queueEntryId)}
+      />
+    </View>
+  </View>
 );
 
 function getStatusText(message, nextMessage) {

@@ -25,7 +25,7 @@ const RoomChat = ({ room, messageId, onShowLatest }) => {
 
   function showLatest() {
     if (isInPast) onShowLatest();
-    else listRef.current?.scrollToEnd({ animated: false });
+    else listRef.current?.pinToEnd();
   }
 
   const isLoading = !history.data && !history.error;
@@ -42,6 +42,7 @@ const RoomChat = ({ room, messageId, onShowLatest }) => {
             messages={messages}
             history={history}
             targetId={messageId}
+            isInPast={isInPast}
             onShowLatest={showLatest}
           />
         )}

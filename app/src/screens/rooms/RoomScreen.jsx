@@ -1,14 +1,16 @@
 import { formatCount } from '@intray/rules/text.js';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import IconButton from '../../components/common/IconButton';
 import LoadPlaceholder from '../../components/common/LoadPlaceholder';
 import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
+import ChatMessageRow from '../../components/rooms/ChatMessageRow';
 import RoomChat from '../../components/rooms/RoomChat';
 import { useAction } from '../../hooks/useAction';
 import { useRoom } from '../../hooks/useRoom';
 import { openScreen } from '../../services/navigation';
 import { assertOnline } from '../../store/connectionStore';
+import { useQueuedMessages } from '../../store/messageQueue';
 
 const RoomScreen = ({ route, navigation }) => {
   const { id: roomId, messageId } = route.params;
@@ -19,13 +21,7 @@ const RoomScreen = ({ route, navigation }) => {
     navigation.navigate('Meeting', { roomId, roomName: room.name }, { pop: true });
   });
 
-  if (!room) {
-    return (
-      <Screen title="Room">
-        <LoadPlaceholder error={error} onRetry={refresh} />
-      </Screen>
-    );
-  }
+  if (!room) return <RoomPlaceholder roomId={roomId} error={error} onRetry={refresh} />;
 
   const actions = (
     <>
@@ -55,6 +51,25 @@ const RoomScreen = ({ route, navigation }) => {
         messageId={messageId}
         onShowLatest={() => navigation.setParams({ messageId: undefined })}
       />
+    </Screen>
+  );
+};
+
+// Unsent messages stay readable after the member has left the room on another device.
+const RoomPlaceholder = ({ roomId, error, onRetry }) => {
+  const messages = useQueuedMessages(roomId);
+  return (
+    <Screen title="Room">
+      <ScrollView>
+        <LoadPlaceholder error={error} onRetry={onRetry} />
+        {messages.map((message, index) => (
+          <ChatMessageRow
+            key={message.id}
+            message={message}
+            previousMessage={messages[index - 1]}
+          />
+        ))}
+      </ScrollView>
     </Screen>
   );
 };

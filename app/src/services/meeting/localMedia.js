@@ -39,7 +39,7 @@ export function enableTracks(stream, enabledKinds) {
 
 export function showMediaUnavailableToast(kinds) {
   const deviceNames = kinds.map((kind) => PERMISSION_NAMES[kind]).join(' or ');
-  showWarningToast(`Intray cannot use your ${deviceNames}. You still see and hear the others.`, {
+  showWarningToast(`Intray cannot use your ${deviceNames} in this meeting`, {
     label: 'Settings',
     onPress: getDevice().permissions.openSystemSettings,
   });

@@ -140,12 +140,18 @@ test('a refused message shows why and does not block the next one', async ({
   await expectAccessible(page);
 });
 
-test('the newest message stays in view during a burst', async ({ company, openApp }) => {
-  const { ana, ben, room } = await createRoomFixture(company);
+test('the newest message stays in view during a burst of uneven messages', async ({
+  company,
+  openApp,
+}) => {
+  const { ana, ben, room, messagesPath } = await createRoomFixture(company);
   const page = await openApp(ben);
   await openRoom(page, room.name);
-  await sendNumberedMessages(ana, room, 60);
-  await expect(getMessage(page, 'Message 60')).toBeInViewport();
+  for (let index = 0; index < 40; index += 1) {
+    await ana.post(messagesPath, { text: 'Line\n'.repeat(1 + ((index * 7) % 20)) });
+  }
+  await ana.post(messagesPath, { text: 'Last' });
+  await expect(getMessage(page, 'Last')).toBeInViewport();
 });
 
 test('the newest message stays in view when the list shrinks, as for a keyboard', async ({

@@ -10,7 +10,7 @@ export function useScrollPinning(listRef, { startsPinned, canPin }) {
   const [isPinned, setIsPinned] = useState(startsPinned);
   // Layout events can arrive before the render that follows a scroll, so they read a ref.
   const isPinnedRef = useRef(startsPinned);
-  const lastOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
 
   function setPinned(value) {
     isPinnedRef.current = value;
@@ -19,9 +19,12 @@ export function useScrollPinning(listRef, { startsPinned, canPin }) {
 
   function trackScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const { offset, contentHeight } = lastScrollRef.current;
+    // Measuring a row also moves the offset, but then the content height changes with it.
+    const hasScrolledUp = contentOffset.y < offset && contentSize.height === contentHeight;
     if (distanceFromEnd <= PIN_DISTANCE) setPinned(canPin);
-    else if (contentOffset.y < lastOffsetRef.current) setPinned(false);
-    lastOffsetRef.current = contentOffset.y;
+    else if (hasScrolledUp) setPinned(false);
+    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
   }
 
   function scrollIfPinned() {

@@ -23,7 +23,7 @@ export async function getRoom(context, member, roomId) {
 }
 
 const buildRoomSelect = (member) => sql`
-  SELECT r.id, r.name, r.last_sequence, r.last_activity_at, p.read_sequence,
+  SELECT r.id, r.name, r.last_sequence, r.last_activity_at,
     ${UNREAD_COUNT_EXPRESSION} AS unread_count,
     ARRAY(SELECT member_id FROM scope_readers WHERE scope_id = r.id ORDER BY 1) AS member_ids
   FROM room_read_positions p JOIN rooms r ON r.id = p.room_id
@@ -39,7 +39,6 @@ async function presentRooms(context, rows) {
     memberIds: row.memberIds,
     lastMessageAt: row.lastSequence > 0 ? row.lastActivityAt : null,
     lastMessage: lastMessages.get(row.id) ?? null,
-    readSequence: row.readSequence,
     unreadCount: row.unreadCount,
     meeting: meetings.get(row.id) ?? null,
   }));

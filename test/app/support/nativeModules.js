@@ -64,6 +64,8 @@ jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: jest.fn() },
 }));
 
+jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn() }));
+
 // FlashList lays rows out from native measurements, so under Jest it would render none.
 jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),

@@ -44,6 +44,7 @@ CREATE TABLE reports (
   -- When the report got its report_date. It decides whether the report is late.
   filed_at timestamptz(3) NOT NULL,
   withdrawn_at timestamptz(3),
+  withdrawn_from_ids uuid[],
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   form_values jsonb NOT NULL,
   title text NOT NULL,

@@ -13,7 +13,8 @@ export async function getReadableReport(context, member, id, lockClause = empty)
   const report = await context.db.queryRow(sql`
     SELECT r.id, r.author_id, r.type, r.title, r.body, r.report_date, r.form_id, r.version,
       r.form_values AS "values", r.external_emails, r.needs_answer, r.created_at, r.updated_at,
-      r.withdrawn_at, ${buildFormExpression(raw('r.form_id'), raw('r.form_version'))} AS form
+      r.withdrawn_at, r.withdrawn_from_ids,
+      ${buildFormExpression(raw('r.form_id'), raw('r.form_version'))} AS form
     FROM reports r WHERE r.id = ${id} AND r.company_id = ${member.companyId} ${lockClause}`);
   // Checked after the lock, because a withdrawal that held it has removed the readers.
   await assertCanRead(context, member, report?.id);

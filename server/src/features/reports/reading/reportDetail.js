@@ -7,7 +7,7 @@ import { listOutsideCopies } from '../outsideCopy.js';
 import { buildFormExpression, getReadableReport } from '../reportAccess.js';
 
 export async function getReport(context, member, id) {
-  const report = await getReadableReport(context, member, id);
+  const { withdrawnFromIds, ...report } = await getReadableReport(context, member, id);
   const attachments = await listAttachments(context, id);
   const readers = await context.db.queryRows(sql`
     SELECT e.member_id, e.read_at, e.confirmed_at
@@ -18,7 +18,7 @@ export async function getReport(context, member, id) {
     WHERE report_id = ${id} ORDER BY version DESC`);
   return {
     ...report,
-    internalRecipientIds: readers.map((reader) => reader.memberId),
+    internalRecipientIds: withdrawnFromIds ?? readers.map((reader) => reader.memberId),
     attachmentIds: attachments.map((file) => file.id),
     attachments,
     readers,

@@ -12,13 +12,14 @@ import { lockOwnReport } from '../reportAccess.js';
 export const withdrawReport = (context, author, id) =>
   runTransaction(context, async (tx) => {
     await lockOwnReport(tx, author, id);
-    await tx.db.execute(sql`
-      UPDATE reports SET withdrawn_at = ${tx.clock.now()}, needs_answer = false
-      WHERE id = ${id} AND withdrawn_at IS NULL`);
     const entries = await tx.db.queryRows(sql`
       DELETE FROM report_entries WHERE report_id = ${id} AND member_id <> author_id
       RETURNING member_id`);
     const readerIds = entries.map((entry) => entry.memberId);
+    await tx.db.execute(sql`
+      UPDATE reports
+      SET withdrawn_at = ${tx.clock.now()}, withdrawn_from_ids = ${readerIds}, needs_answer = false
+      WHERE id = ${id} AND withdrawn_at IS NULL`);
     await removeReaders(tx, [id], readerIds);
     await removeIndexedItem(tx, id);
     await deleteNotifications(tx, id, readerIds);

@@ -1,0 +1,82 @@
+import { addedReadersSchema } from '@intray/rules/reports/schemas.js';
+import { useState } from 'react';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { addReportRecipients } from '../../../store/reportStore';
+import { useCurrentMember } from '../../../store/sessionStore';
+import { formatInstant } from '../../../utils/format';
+import AppButton from '../../common/AppButton';
+import FormSheet from '../../common/FormSheet';
+import Icon from '../../common/Icon';
+import ListRow from '../../common/ListRow';
+import RowGroup from '../../common/RowGroup';
+import RecipientField from '../../fields/RecipientField';
+import PersonRow from '../PersonRow';
+
+const ReaderList = ({ report }) => {
+  const { authorId, readers, externalEmails } = report;
+  const canAddReaders = useCurrentMember().id === authorId && !report.withdrawnAt;
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <PersonRow memberId={authorId} subtitle={`Filed: ${formatInstant(report.createdAt)}`} />
+        {readers.map((reader) => (
+          <PersonRow
+            key={reader.memberId}
+            memberId={reader.memberId}
+            subtitle={describeReceipt(reader)}
+            trailing={reader.confirmedAt ? <Icon name="check-circle" tone="good" /> : undefined}
+          />
+        ))}
+        {externalEmails.map((address) => (
+          <ListRow
+            key={address}
+            icon="earth"
+            tone="warning"
+            title={address}
+            subtitle="Outside the company. Never sees comments."
+          />
+        ))}
+      </RowGroup>
+      {canAddReaders ? (
+        <AppButton
+          variant="outline"
+          icon="account-plus-outline"
+          label="Add readers"
+          onPress={() => setIsAdding(true)}
+        />
+      ) : null}
+      {isAdding ? <AddReadersSheet report={report} onClose={() => setIsAdding(false)} /> : null}
+    </>
+  );
+};
+
+const AddReadersSheet = ({ report, onClose }) => {
+  const form = useAppForm(addedReadersSchema, { internalRecipientIds: [] });
+  const readerIds = [report.authorId, ...report.internalRecipientIds];
+  return (
+    <FormSheet
+      title="Add readers"
+      form={form}
+      submitLabel="Add"
+      onSubmit={(recipients) => addReportRecipients(report.id, recipients)}
+      onClose={onClose}
+    >
+      <RecipientField
+        control={form.control}
+        name="internalRecipientIds"
+        label="Readers"
+        hint="They also see the comments and earlier versions."
+        isEligible={(member) => !readerIds.includes(member.id)}
+      />
+    </FormSheet>
+  );
+};
+
+function describeReceipt({ readAt, confirmedAt }) {
+  if (!readAt) return 'Not read yet';
+  const readText = `Read: ${formatInstant(readAt)}`;
+  return confirmedAt ? `${readText}\nConfirmed: ${formatInstant(confirmedAt)}` : readText;
+}
+
+export default ReaderList;

@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import { reportsApi } from '../api/reports';
+import { defineDraftKind } from '../services/drafts/draftKinds';
+import { useDrafts } from '../services/drafts/draftStore';
+import { uploadAttachments } from '../services/uploads';
+import { defineQueuedAction } from '../services/sendQueue';
+import { ignoreNotFound } from '../utils/errors';
+import { toReportInput } from '../utils/reportComposerValues';
+import { createListStore } from './createListStore';
+import { reportDetailStore } from './reportStore';
+
+export const reportDrafts = defineDraftKind({
+  kind: 'report',
+  screen: 'ReportCompose',
+  getTitle: (values) => values.title,
+  secretFields: ['password'],
+  saveRemote: async (draft) =>
+    reportsApi.saveDraft(draft.id, await createRequest(draft, draft.values)),
+});
+
+export const reportDraftListStore = createListStore({
+  name: 'reportDrafts',
+  fetchPage: reportsApi.listDrafts,
+  refreshOn: ['reportDraft.changed'],
+});
+
+/** Returns the report drafts on this device, newest first. */
+export const useReportDrafts = () => useDrafts((draft) => draft.kind === reportDrafts.kind);
+
+const queueDraftDeletion = defineQueuedAction('report.deleteDraft', {
+  send: ({ id }) => reportsApi.deleteDraft(id).catch(ignoreNotFound),
+});
+
+/** Files the composer's `values`, as a revision if they name a report. Resolves to the report. */
+export async function submitReport(draft, values) {
+  const request = await createRequest(draft, values);
+  if (!values.hasOutsideCopy) Object.assign(request, { externalEmails: [], mailOptions: null });
+  const report = values.reportId
+    ? await reportsApi.reviseReport(values.reportId, request)
+    : await reportsApi.fileReport(request);
+  reportDetailStore.setData(report.id, report);
+  removeFromDraftList(draft.id);
+  return report;
+}
+
+export async function discardReportDraft(id) {
+  await reportDrafts.discardDraft(id);
+  removeFromDraftList(id);
+  await queueDraftDeletion({ id });
+}
+
+/** Moves this device's text to a new draft, leaving the server's copy of `id`. Resolves to its id. */
+export async function forkReportDraft(id, values) {
+  const forkId = randomUUID();
+  reportDrafts.saveDraft(forkId, values);
+  await reportDrafts.removeDraft(id);
+  return forkId;
+}
+
+const createRequest = async ({ id, version, editorId }, values) => ({
+  ...toReportInput(values),
+  attachmentIds: await uploadAttachments(values.attachments),
+  id,
+  version,
+  editorId,
+});
+
+const removeFromDraftList = (id) =>
+  reportDraftListStore.updateItems((drafts) => drafts.filter((draft) => draft.id !== id));

@@ -19,16 +19,18 @@ const KEY_VALIDATORS = {
  *
  * `select` ends in a WHERE condition and selects each sort column under its own name.
  * `sortKeys` maps columns to types: `{ 'n.created_at': 'instant', 'n.id': 'id' }`.
+ * `prepare: false` is for a list whose best plan depends on the member or the filter.
  */
-export async function queryPage(context, { select, sortKeys, page: { cursor, limit } }) {
+export async function queryPage(context, { select, sortKeys, page: { cursor, limit }, prepare }) {
   const columns = Object.keys(sortKeys);
   const cursorCondition = cursor
     ? sql`AND (${raw(columns.join(', '))}) < (${join(decodeCursor(cursor, sortKeys))})`
     : empty;
-  const rows = await context.db.queryRows(sql`
+  const query = sql`
     ${select} ${cursorCondition}
     ORDER BY ${raw(columns.map((column) => `${column} DESC`).join(', '))}
-    LIMIT ${limit + 1}`);
+    LIMIT ${limit + 1}`;
+  const rows = await context.db.queryRows(query, { prepare });
 
   const items = rows.slice(0, limit);
   if (rows.length <= limit) return { items, nextCursor: null };

@@ -33,20 +33,15 @@ const TabBar = ({ activeScreen, isRail, insets }) => {
 const TabButton = ({ tab, isActive, isRail }) => {
   const count = useHomeValue(tab.countKey);
   const tone = isActive ? 'action' : 'secondary';
+  // The column is reversed so that name and count come in the order of the accessible name.
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       aria-label={count > 0 ? `${tab.screen}, ${count} unread` : tab.screen}
       onPress={() => openTabScreen(tab.screen)}
-      className={`items-center justify-center ${isRail ? 'min-h-16 w-24' : 'min-h-14 min-w-12 grow'}`}
+      className={`flex-col-reverse items-center justify-center ${isRail ? 'min-h-16 w-24' : 'min-h-14 min-w-12 grow'}`}
     >
-      <View className="w-12 items-center">
-        <Icon name={isActive ? tab.activeIcon : tab.icon} size={24} tone={tone} />
-        <View className="absolute -top-1 left-7 w-12 flex-row">
-          <CountBadge count={count} />
-        </View>
-      </View>
       <AppText
         variant="meta"
         tone={tone}
@@ -55,6 +50,12 @@ const TabButton = ({ tab, isActive, isRail }) => {
       >
         {tab.screen}
       </AppText>
+      <View className="w-12 items-center">
+        <Icon name={isActive ? tab.activeIcon : tab.icon} size={24} tone={tone} />
+        <View className="absolute -top-1 left-7 w-12 flex-row">
+          <CountBadge count={count} />
+        </View>
+      </View>
     </Touchable>
   );
 };

@@ -1,7 +1,8 @@
 import { Text, View } from 'react-native';
 import { SOLID_TONE_CLASSES } from '../../theme/tones';
 
-const TONES = ['brand', 'action', 'good', 'warning', 'danger'];
+// Amber is left out, because it marks what is outside the company.
+const TONES = ['brand', 'action', 'good', 'secondary', 'danger'];
 const SIZES = {
   small: { circle: 'h-8 w-8', text: 'text-sm' },
   medium: { circle: 'h-10 w-10', text: 'text-base' },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { assertOnline, connectionEvents } from '../../store/connectionStore';
-import { isRetryableError } from '../../utils/errors';
+import { ignoreNotFound, isRetryableError } from '../../utils/errors';
 import { omitKeys } from '../../utils/objects';
 import { releaseAttachments } from '../uploads';
 import { getDraft, listDrafts, removeDraft, updateDraft, writePendingDrafts } from './draftStore';
@@ -11,7 +11,7 @@ const draftKindsByName = new Map();
 export const getDraftKind = (kind) => draftKindsByName.get(kind);
 
 connectionEvents.addListener('catchUp', () => {
-  for (const { kind, id } of listDrafts()) getDraftKind(kind).scheduleSync(id);
+  for (const draft of listDrafts()) getDraftKind(draft.kind).reconcileDraft(draft);
 });
 
 /**
@@ -21,8 +21,16 @@ connectionEvents.addListener('catchUp', () => {
  *   which `getTitle(values)` names.
  * - `secretFields` are never stored.
  * - `saveRemote(draft)` keeps a copy on the server and resolves to its `{version}`.
+ * - `loadRemote(id)` fetches that copy.
  */
-export function defineDraftKind({ kind, screen, getTitle, secretFields = [], saveRemote }) {
+export function defineDraftKind({
+  kind,
+  screen,
+  getTitle,
+  secretFields = [],
+  saveRemote,
+  loadRemote,
+}) {
   const { scheduleSync, runExclusively } = createDraftSync(kind, saveRemote);
 
   /** `baseVersion` is the version of the server's copy that the form was opened from. */
@@ -71,6 +79,33 @@ export function defineDraftKind({ kind, screen, getTitle, secretFields = [], sav
     return draft;
   }
 
+  /** Moves `values` to a draft with a new id, which it returns. The server's copy stays as it is. */
+  function forkDraft(id, values) {
+    const forkId = randomUUID();
+    saveDraft(forkId, values);
+    removeDraft(kind, id);
+    return forkId;
+  }
+
+  function reconcileDraft({ id, isSynced }) {
+    // A check that fails is repeated at the next reconnect.
+    if (isSynced && loadRemote) fetchServerCopy(id).catch(() => {});
+    else scheduleSync(id);
+  }
+
+  /**
+   * Resolves to the server's copy, or to undefined if there is none. A copy on the device that has
+   * no changes of its own is dropped if the draft was since edited, sent or deleted elsewhere.
+   */
+  async function fetchServerCopy(id) {
+    assertOnline();
+    const draft = getDraft(kind, id);
+    const serverCopy = await loadRemote(id).catch(ignoreNotFound);
+    const isUnchanged = draft?.isSynced && getDraft(kind, id) === draft;
+    if (isUnchanged && serverCopy?.version !== draft.version) await discardDraft(id);
+    return serverCopy;
+  }
+
   const draftKind = {
     kind,
     screen,
@@ -81,7 +116,9 @@ export function defineDraftKind({ kind, screen, getTitle, secretFields = [], sav
     saveDraft,
     submitDraft,
     discardDraft,
-    scheduleSync,
+    forkDraft,
+    reconcileDraft,
+    fetchServerCopy,
   };
   draftKindsByName.set(kind, draftKind);
   return draftKind;

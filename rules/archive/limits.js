@@ -1,1 +1,2 @@
 export const MAX_ARCHIVE_FOLDER_COUNT = 100;
+export const MAX_SHOWN_SNAPSHOT_LENGTH = 50_000;

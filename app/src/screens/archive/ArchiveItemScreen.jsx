@@ -1,3 +1,5 @@
+import { MAX_SHOWN_SNAPSHOT_LENGTH } from '@intray/rules/archive/limits.js';
+import { sliceText } from '@intray/rules/text.js';
 import { View } from 'react-native';
 import { filesApi } from '../../api/files';
 import ArchiveItemMenu from '../../components/archive/ArchiveItemMenu';
@@ -6,6 +8,7 @@ import Card from '../../components/common/Card';
 import Divider from '../../components/common/Divider';
 import LinkedText from '../../components/common/LinkedText';
 import Loaded from '../../components/common/Loaded';
+import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
 import ScrollBody from '../../components/common/ScrollBody';
 import AttachmentList from '../../components/files/AttachmentList';
@@ -47,8 +50,15 @@ const SnapshotContent = ({ item, summary }) => (
   <>
     <ScrollBody>
       {summary}
+      {item.snapshotText.length > MAX_SHOWN_SNAPSHOT_LENGTH ? (
+        <NoticeStrip
+          tone="action"
+          icon="information"
+          message="Only the start is shown. Download it to read the rest."
+        />
+      ) : null}
       <Card>
-        <LinkedText text={item.snapshotText} />
+        <LinkedText text={sliceText(item.snapshotText, MAX_SHOWN_SNAPSHOT_LENGTH)} />
       </Card>
       <AttachmentList files={item.attachments} />
     </ScrollBody>

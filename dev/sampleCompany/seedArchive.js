@@ -52,13 +52,15 @@ const SAMPLE_UPLOADS = [
   },
 ];
 
-// Each files the newest item of the list at `listPath`.
+// Each files the oldest item on the first page of `listPath` that is not secure.
 const SAMPLE_SNAPSHOTS = [
   {
     folderName: 'Approved documents',
     sourceModule: 'approval',
     listPath: '/approvals?filter=completed',
   },
+  { folderName: 'Reports to keep', sourceModule: 'report', listPath: '/reports?type=daily' },
+  { folderName: 'Customers', sourceModule: 'mail', listPath: '/mail?folder=inbox&threads=false' },
 ];
 
 export async function seedArchive({ members, setMinutesAgo }) {
@@ -74,7 +76,7 @@ export async function seedArchive({ members, setMinutesAgo }) {
   await setMinutesAgo(1);
   for (const owner of [members['mina.seo'], members['daniel.cho']]) {
     for (const { folderName, sourceModule, listPath } of SAMPLE_SNAPSHOTS) {
-      const [source] = (await owner.get(listPath)).items;
+      const source = (await owner.get(listPath)).items.findLast((item) => !item.secure);
       if (source) await fileInFolder(owner, folderName, { sourceModule, sourceId: source.id });
     }
   }

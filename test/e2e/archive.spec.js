@@ -105,3 +105,29 @@ test('a preview that failed offline loads on reconnect', async ({ company, openA
   await setOffline(page, false);
   await expect(getText(page, FILE_TEXT)).toBeVisible();
 });
+
+test('an approval document is filed with its attachment', async ({ company, openApp }) => {
+  const author = await company.addMember('Mina Seo');
+  const template = await company.admin.post('/approvals/templates', {
+    name: 'Purchase request',
+    fields: [{ key: 'amount', label: 'Amount', type: 'number' }],
+    defaultLine: [company.admin.id],
+  });
+  const file = await author.uploadFile({ name: 'Prices.txt', content: FILE_TEXT });
+  await author.post('/approvals', {
+    templateId: template.id,
+    values: { amount: 1200 },
+    attachmentIds: [file.id],
+  });
+  const page = await openApp(company.admin);
+  await openModule(page, 'Approvals');
+  await getButton(page, /Purchase request/).click();
+
+  await getButton(page, 'File in archive').click();
+  await page.getByRole('radio', { name: 'No folder' }).click();
+  await getButton(page, 'Open').click();
+  await expect(getText(page, 'Amount: 1,200')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, /^Prices.txt/).click();
+  await expect(getText(page, FILE_TEXT)).toBeVisible();
+});

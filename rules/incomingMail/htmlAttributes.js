@@ -4,6 +4,6 @@ export const HTML_ATTRIBUTES = {
   fileId: 'data-file-id',
   /** On a remote image, in place of `src`: its URL. */
   remoteUrl: 'data-remote-url',
-  /** On each element of the quoted history. */
+  /** On quoted history. With the value 'to-end', all that follows the element is history too. */
   quoted: 'data-quoted',
 };

@@ -31,9 +31,10 @@ const renderDocumentStart = (options) => markup`<!doctype html>
 <meta name="referrer" content="no-referrer">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>
-  body { color: ${colors.light.title}; font: 16px/1.5 system-ui, sans-serif;
+  body { color: ${colors.light.title}; font: 16px/1.5 -apple-system, Roboto, sans-serif;
     overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
   mail-frame { display: block; overflow: auto hidden; }
+  mail-table { display: block; max-width: ${100 / options.fontScale}vw; overflow-x: auto; }
   mail-content { display: flow-root; transform-origin: 0 0; }
   a:where([href]) { color: ${colors.light.action}; overflow-wrap: anywhere; }
   pre { white-space: pre-wrap; }

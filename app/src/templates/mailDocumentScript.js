@@ -7,7 +7,7 @@ import colors from '../theme/colors.json';
  */
 export const MAIL_DOCUMENT_SCRIPT = `(() => {
   // Content that would need a smaller scale scrolls sideways.
-  const MIN_SCALE = 0.65;
+  const MIN_SCALE = 0.5;
   const MIN_READABLE_BRIGHTNESS = 160;
   const MAX_GRAY_CHANNEL_SPREAD = 40;
 
@@ -19,9 +19,7 @@ export const MAIL_DOCUMENT_SCRIPT = `(() => {
   const postMessage = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
   let fittedWidth = 0;
 
-  if (!options.showsHistory) {
-    findElements('[${HTML_ATTRIBUTES.quoted}]').forEach((element) => element.remove());
-  }
+  if (!options.showsHistory) findElements('[${HTML_ATTRIBUTES.quoted}]').forEach(removeQuote);
   findElements('img').forEach(loadImage);
   if (options.isDark) listDarkStyles(content).forEach((style) => setStyle(...style));
   document.addEventListener('click', handleClick);
@@ -30,6 +28,15 @@ export const MAIL_DOCUMENT_SCRIPT = `(() => {
     if (frame.clientWidth !== fittedWidth) setTimeout(fitContent);
   }).observe(frame);
   fitContent();
+
+  function removeQuote(element) {
+    const range = document.createRange();
+    range.selectNode(element);
+    if (element.getAttribute('${HTML_ATTRIBUTES.quoted}') === 'to-end') {
+      range.setEnd(content, content.childNodes.length);
+    }
+    range.deleteContents();
+  }
 
   function loadImage(image) {
     const url =
@@ -76,7 +83,10 @@ export const MAIL_DOCUMENT_SCRIPT = `(() => {
     setStyle(content, 'width', layoutWidth + 'px');
     findElements('*').filter((element) => element.offsetWidth > layoutWidth).forEach(makeFluid);
     findElements('img').filter(isOverflowing).forEach(makeFluid);
-    const scale = options.fontScale * Math.max(MIN_SCALE, layoutWidth / content.scrollWidth);
+    findElements('table').filter(isWideDataTable).forEach(makeScrollable);
+    const contentWidth = Math.min(content.scrollWidth, layoutWidth / MIN_SCALE);
+    const scale = fittedWidth / contentWidth;
+    setStyle(content, 'width', contentWidth + 'px');
     setStyle(content, 'transform', 'scale(' + scale + ')');
     const height = Math.ceil(content.scrollHeight * scale);
     setStyle(frame, 'height', height + 'px');
@@ -85,6 +95,18 @@ export const MAIL_DOCUMENT_SCRIPT = `(() => {
 
   function isOverflowing(element) {
     return element.getBoundingClientRect().right > content.getBoundingClientRect().right;
+  }
+
+  function isWideDataTable(table) {
+    const isData = table.querySelector('td + td') && !table.querySelector('table, img');
+    return isData && table.offsetWidth > content.offsetWidth && !table.closest('mail-table');
+  }
+
+  // The table scrolls by itself, so that the text around it keeps its size.
+  function makeScrollable(table) {
+    const scroller = document.createElement('mail-table');
+    table.replaceWith(scroller);
+    scroller.append(table);
   }
 
   // The element keeps its designed width as a maximum, for when the screen is rotated.

@@ -44,7 +44,7 @@ const HtmlBodyContent = ({ mail }) => {
         <NoticeStrip
           icon="image-off-outline"
           tone="action"
-          message="Images are hidden for your privacy"
+          message="Hidden for privacy"
           actions={[{ label: 'Show images', onPress: () => setShowsRemoteImages(true) }]}
         />
       ) : null}

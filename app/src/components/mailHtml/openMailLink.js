@@ -1,5 +1,5 @@
 import { parseRecipientList } from '@intray/rules/recipientList.js';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { openScreen } from '../../services/navigation';
 
 const SYSTEM_LINK_PATTERN = /^(https?|tel):/;
@@ -12,6 +12,6 @@ export async function openMailLink(url) {
     const { addresses } = parseRecipientList(decodeURIComponent(mailtoMatch[1]));
     openScreen('MailCompose', { to: addresses });
   } else if (SYSTEM_LINK_PATTERN.test(url)) {
-    await openURL(url);
+    await Linking.openURL(url);
   }
 }

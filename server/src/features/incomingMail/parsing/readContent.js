@@ -30,7 +30,7 @@ async function parseParts(context, { companyId, envelopeFrom, original }, parts)
   const parseSkeleton = (skeleton) =>
     context.workerPool.runTask('parseSkeleton', { skeleton, hasHtml: parts.hasHtml, envelopeFrom });
 
-  const wholeMessage = await parseSkeleton(parts.skeleton);
+  const wholeMessage = parts.skeleton.length > 0 ? await parseSkeleton(parts.skeleton) : null;
   const parsed =
     wholeMessage ?? (await parseSkeleton(original.headerBytes)) ?? (await parseSkeleton('\r\n'));
   if (!parsed) throw new Error('The parser worker failed on an empty message');

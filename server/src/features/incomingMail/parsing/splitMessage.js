@@ -39,6 +39,7 @@ export async function splitMessage(content, storePart) {
         continue;
       }
       nodes.push(chunk);
+      if (getMime(chunk) !== chunk.contentType) chunk.setContentType(getMime(chunk));
       skeleton.addBytes(chunk.getHeaders(), 'structure');
       if (isFileNode(chunk)) files.push(await storePart(toFilePart(chunk, reader)));
     }
@@ -85,11 +86,13 @@ function createSkeleton() {
   };
 }
 
-const getMime = (node) => node.contentType || 'text/plain';
+// RFC 2045 section 5.2: an invalid Content-Type means plain text.
+const getMime = ({ contentType }) =>
+  String(contentType).includes('/') ? contentType : 'text/plain';
 
 function isFileNode(node) {
   if (node.multipart) return false;
-  const isText = ['text/plain', 'text/html'].includes(node.contentType);
+  const isText = ['text/plain', 'text/html'].includes(getMime(node));
   const isInline = !node.disposition || node.disposition === 'inline';
   // Apple Mail marks attached text files as inline, but it names them.
   return !isText || !isInline || Boolean(node.filename && !node.root);

@@ -5,7 +5,7 @@ import { Piscina } from 'piscina';
 
 // A thread that has loaded jsdom takes about 85 MB, and one parses faster than mail can be stored.
 const THREAD_COUNT = 1;
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 12 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 112, maxYoungGenerationSizeMb: 12 };
 
 /** Runs the exports of `worker/tasks.js` off the event loop, with bounded time and memory. */
 export function createWorkerPool(log) {

@@ -11,7 +11,7 @@ const RECIPIENT_LINE_PATTERN = /^[ \t*]{0,20}[<"]?([^\s<>"@]+@[\w.-]*\w)[>"]?(?=
 const SMTP_REPLY_PATTERN = /(?<![\w.])[45][0-5]\d[ -].+/;
 const DELAY_PATTERN =
   /\b(delay(ed)?|warning|not yet been delivered|will (be )?(retried|retry|keep trying|continue))\b/i;
-const PERMANENT_PATTERN = /\b(permanent(ly)?|giv(en|ing) up|fatal)\b/i;
+const PERMANENT_PATTERN = /(?<!not (a )?|non-)\b(permanent(ly)?|giv(en|ing) up|fatal)\b/i;
 const FAILURE_PATTERN =
   /\b(fail(ed|ure)|undeliver(able|ed)|unable to deliver|not (be )?delivered|rejected)\b|실패|반송/i;
 

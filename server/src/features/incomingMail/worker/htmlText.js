@@ -9,7 +9,7 @@ import { Parser } from 'htmlparser2';
 const HEADING_TAGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 const LINE_OPTIONS = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 const LINE_END_TAG_PATTERN = /<(br|\/(p|div|tr|li|h\d))\b[^<>]*>/gi;
-const CONTENT_TAG_PATTERN = /<\/?(?!script|style|title)[a-z][^<>]*>/gi;
+const CONTENT_TAG_PATTERN = /<\/?(?!(?:script|style|title)[\s>])[a-z][^<>]*>/gi;
 
 const convert = compile({
   wordwrap: false,
@@ -39,13 +39,19 @@ export function isWithinHtmlLimits(html) {
   let depth = 0;
   let elementCount = 0;
   let isWithinLimits = true;
+
+  function countElement() {
+    elementCount += 1;
+    if (depth <= MAX_HTML_DEPTH && elementCount <= MAX_HTML_ELEMENT_COUNT) return;
+    isWithinLimits = false;
+    parser.pause();
+  }
+
   const parser = new Parser({
+    oncomment: countElement,
     onopentagname() {
       depth += 1;
-      elementCount += 1;
-      if (depth <= MAX_HTML_DEPTH && elementCount <= MAX_HTML_ELEMENT_COUNT) return;
-      isWithinLimits = false;
-      parser.pause();
+      countElement();
     },
     onclosetag() {
       depth -= 1;

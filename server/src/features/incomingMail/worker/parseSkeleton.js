@@ -24,7 +24,7 @@ const DATA_IMAGE_PATTERN = /(?<=src=["'])data:(image\/[\w+.-]{1,30});base64,([\w
 export async function parseSkeleton({ skeleton, hasHtml, envelopeFrom }) {
   const options = { ...PARSER_OPTIONS, skipTextToHtml: !hasHtml };
   const mail = await simpleParser(Buffer.from(skeleton), options);
-  const { html, embeddedImages } = extractEmbeddedImages(mail.html || '');
+  const { html, embeddedImages } = extractEmbeddedImages((mail.html || '').trim());
   const isHtmlUsable = isWithinHtmlLimits(html);
   const htmlText = html && convertHtmlToText(isHtmlUsable ? html : flattenHtml(html));
   const text = toStorableText(chooseText(mail.text ?? '', htmlText)).trimEnd();

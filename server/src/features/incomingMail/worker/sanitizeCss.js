@@ -1,3 +1,4 @@
+import { MAX_STYLE_SHEET_LENGTH } from '@intray/rules/incomingMail/limits.js';
 import { find, generate, parse, walk } from 'css-tree';
 
 // Presentation only: nothing that positions content over other content, animates or runs code.
@@ -15,6 +16,7 @@ const UNSUPPORTED_MEDIA_PATTERN = /height|orientation|aspect-ratio|prefers-color
 
 /** Removes from `css` whatever loads a resource or escapes the layout. `context` is css-tree's. */
 export function sanitizeCss(css, context) {
+  if (css.length > MAX_STYLE_SHEET_LENGTH) return '';
   const tree = parse(css, { context });
   walk(tree, (node, item, list) => {
     if (!list || isAllowedNode(node)) return undefined;

@@ -18,14 +18,16 @@ const PURIFIER_OPTIONS = {
     i img ins kbd li mark ol p pre q rp rt ruby s section small span strike strong style sub sup
     table tbody td tfoot th thead tr tt u ul wbr`),
   ALLOWED_ATTR: toList(`align alt bgcolor border cellpadding cellspacing class color colspan dir
-    face height hidden href id lang role rowspan size span src start style title type valign width`),
+    face height hidden href id lang nowrap role rowspan size span src start style title type
+    valign width`),
   ALLOW_DATA_ATTR: false,
   WHOLE_DOCUMENT: true,
   RETURN_DOM: true,
 };
 
 // jsdom's default console would print the style sheets that it cannot parse.
-const purifier = createPurifier(new JSDOM('', { virtualConsole: new VirtualConsole() }).window);
+const { window } = new JSDOM('', { virtualConsole: new VirtualConsole() });
+const purifier = createPurifier(window);
 
 // CSS is rewritten in hooks, so that DOMPurify's own checks see the final text.
 purifier.addHook('beforeSanitizeElements', (node) => {
@@ -43,17 +45,19 @@ purifier.addHook('uponSanitizeAttribute', (node, attribute) => {
 export function sanitizeHtml({ html, files, subject }) {
   const root = purifier.sanitize(html, PURIFIER_OPTIONS);
   const { head, body } = root.ownerDocument;
-  for (const image of [...body.getElementsByTagName('img')]) replaceImageSource(image, files);
-  for (const link of [...body.getElementsByTagName('a')]) {
-    if (!LINK_PATTERN.test(link.getAttribute('href'))) link.removeAttribute('href');
+  // No CSS selectors here or below: jsdom's selector engine keeps each document alive for good.
+  const walker = root.ownerDocument.createTreeWalker(body, window.NodeFilter.SHOW_ELEMENT);
+  for (let element = body; element; element = walker.nextNode()) {
+    if (element.localName === 'img') markImageSource(element, files);
+    if (!LINK_PATTERN.test(element.getAttribute('href'))) element.removeAttribute('href');
+    element.removeAttribute('src');
   }
   markQuotedHistory(body, subject);
-  return toStorableText(head.innerHTML.trim() + convertBodyToDiv(body).outerHTML);
+  return toStorableText(head.innerHTML.trim() + serializeAsDiv(body));
 }
 
-function replaceImageSource(image, files) {
+function markImageSource(image, files) {
   const source = image.getAttribute('src') ?? '';
-  image.removeAttribute('src');
   if (REMOTE_URL_PATTERN.test(source)) {
     // The app loads nothing over plain HTTP.
     image.setAttribute(HTML_ATTRIBUTES.remoteUrl, source.replace(REMOTE_URL_PATTERN, 'https://'));
@@ -64,10 +68,7 @@ function replaceImageSource(image, files) {
   if (file) image.setAttribute(HTML_ATTRIBUTES.fileId, file.id);
 }
 
-function convertBodyToDiv(body) {
-  const div = body.ownerDocument.createElement('div');
-  for (const { name, value } of body.attributes) div.setAttribute(name, value);
-  if (body.bgColor) div.style.backgroundColor ||= body.bgColor;
-  while (body.firstChild) div.append(body.firstChild);
-  return div;
+function serializeAsDiv(body) {
+  if (body.bgColor) body.style.backgroundColor ||= body.bgColor;
+  return body.outerHTML.replace(/^<body/, '<div').replace(/<\/body>$/, '</div>');
 }

@@ -84,7 +84,7 @@ export const listSampleMessages = (tastingDate) => [
     to: [MINA, DANIEL],
     subject: 'Coffee tasting at Worklight',
     text: 'About twenty of our members will join. Please bring two espresso blends and a decaf.\n\nBen',
-    icalEvent: { method: 'REQUEST', content: buildTastingInvitation(tastingDate) },
+    attachments: [{ filename: 'Coffee tasting.ics', content: buildTastingInvitation(tastingDate) }],
   },
   {
     minutesAgo: 190,

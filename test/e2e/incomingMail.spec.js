@@ -1,0 +1,84 @@
+import { createInbox, readMailFixture } from '../support/incomingMail.js';
+import {
+  addRecipient,
+  expectAccessible,
+  getButton,
+  getInput,
+  getText,
+  openModule,
+  openTab,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+const REPLY_HTML = `<table width="900"><tr><td>Ten bags, please.
+  <a href="https://cafe.example/order">See the order</a>
+  <img src="https://cafe.example/logo.png" alt="Logo"></td></tr></table>
+  <br>-----Original Message-----<br>How many bags?`;
+
+async function openMail(page, subject) {
+  await openModule(page, 'Mail');
+  await getText(page, subject).first().click();
+  return page.frameLocator('iframe[title="Mail content"]');
+}
+
+test('an HTML reply fits the screen, and shows images, history and links on request', async ({
+  server,
+  company,
+  openApp,
+}) => {
+  const { member, receiveComposed } = await createInbox(server, company);
+  await receiveComposed({ subject: 'Re: Winter order', html: REPLY_HTML });
+  const page = await openApp(member);
+  const requestedUrls = [];
+  await page.context().route('https://cafe.example/**', (route) => {
+    requestedUrls.push(route.request().url());
+    return route.fulfill({ body: '' });
+  });
+
+  const content = await openMail(page, 'Re: Winter order');
+  await expect(content.getByRole('table')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  expect(requestedUrls).toEqual([]);
+
+  await expect(content.getByText('How many bags?')).toHaveCount(0);
+  await getButton(page, 'Show quoted text').click();
+  await expect(content.getByText('How many bags?')).toBeVisible();
+
+  await getButton(page, 'Show images').click();
+  await expect.poll(() => requestedUrls).toContain('https://cafe.example/logo.png');
+
+  const [linkedPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    content.getByRole('link').click(),
+  ]);
+  await expect(linkedPage).toHaveURL('https://cafe.example/order');
+});
+
+test('an inline picture shows without being asked for', async ({ server, company, openApp }) => {
+  const { member, receiveRaw } = await createInbox(server, company);
+  const { subject } = await receiveRaw(readMailFixture('cid-image-no-disposition.eml'));
+  const content = await openMail(await openApp(member), subject);
+  await expect(content.locator('img')).toHaveJSProperty('naturalWidth', 32);
+});
+
+test('an administrator maps sales@ to a member, who then gets its mail', async ({
+  server,
+  company,
+  openApp,
+}) => {
+  const { member, receiveComposed } = await createInbox(server, company);
+  const address = `sales@${company.domain}`;
+  const page = await openApp(company.admin);
+  await openTab(page, 'More');
+  await getButton(page, /^Admin/).click();
+  await getButton(page, /^Shared addresses/).click();
+
+  await getButton(page, 'Add an address').click();
+  await getInput(page, 'Address').fill('Sales');
+  await addRecipient(page, 'Members', member.name);
+  await expectAccessible(page);
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, `${address} ${member.name}`)).toBeVisible();
+
+  expect((await receiveComposed({ to: address, text: 'Hello' })).to).toEqual([address]);
+});

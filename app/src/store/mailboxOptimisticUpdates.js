@@ -44,9 +44,11 @@ export function applyMove(rows, folder) {
   const movedRows = rows.map((row) => ({ ...row, folder }));
   const revertRemoval = applyRemoval(rows);
   insertRows((list, params) => movedRows.filter((row) => belongsInList(row, list, params)));
+  updateMails((mail) => isCovered(mail, rows) && { folder });
   adjustCounts(createCountDeltas(movedRows, 1));
   return function revertMove() {
     removeRows((listedRow) => listedRow.folder === folder && hasId(rows, listedRow.id));
+    updateMails((mail) => isCovered(mail, movedRows) && { folder: rows[0].folder });
     adjustCounts(createCountDeltas(movedRows, -1));
     revertRemoval();
   };

@@ -38,6 +38,7 @@ export async function swipeRow(row, distance) {
 
 /** Waits until the server lists exactly `subjects` in `folder` of `member`. */
 export async function expectFolderSubjects(member, folder, subjects, query) {
-  const listSubjects = async () => (await listMail(member, folder, query)).map((row) => row.subject);
+  const listSubjects = async () =>
+    (await listMail(member, folder, query)).map((row) => row.subject);
   await expect.poll(listSubjects).toEqual(subjects);
 }

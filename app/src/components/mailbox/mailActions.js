@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@intray/rules/limits.js';
 import { isUnsentFolder } from '@intray/rules/mail/folders.js';
 import { isReleased } from '@intray/rules/mail/states.js';
-import { showToast } from '../../services/toasts';
+import { showErrorToast, showToast } from '../../services/toasts';
 import {
   deleteTrashedRows,
   discardDraftRows,
@@ -13,6 +13,7 @@ import {
   unstarRows,
 } from '../../store/mailboxChanges';
 import { isUnreadRow } from '../../store/mailboxRows';
+import { unblockSender } from '../../store/mailboxSettingsStore';
 
 // An action is `{label, shortLabel, icon, tone, confirmation, apply(rows)}`, for `useMailActions`.
 // After one without `keepsConversationOpen`, an open conversation that it applied to closes.
@@ -35,7 +36,7 @@ const MARK_READ = {
 const MARK_UNREAD = {
   label: 'Mark as unread',
   shortLabel: 'Unread',
-  icon: 'email-mark-as-unread',
+  icon: 'email-outline',
   tone: 'action',
   apply(rows) {
     markRowsUnread(rows);
@@ -78,7 +79,16 @@ export const CHOOSE_FOLDER = {
   tone: 'brand',
 };
 
-export const MOVE_TO_JUNK = createMoveAction({ id: 'junk', name: 'Junk' });
+/** Moves the mail of a sender who has just been blocked to Junk. Undo also lifts that block. */
+export const createBlockedMailAction = (blockId) => ({
+  apply(rows) {
+    const undoMove = moveRows(rows, 'junk');
+    showUndoToast(rows, 'moved to Junk, sender blocked', () => {
+      undoMove();
+      unblockSender(blockId).catch(showErrorToast);
+    });
+  },
+});
 
 export const NOT_JUNK = { ...createMoveAction({ id: 'inbox', name: 'Inbox' }), label: 'Not junk' };
 
@@ -122,7 +132,7 @@ const DISCARD = {
   tone: 'danger',
   confirmation: {
     title: 'Discard for good?',
-    message: 'A draft that is only on this device cannot be kept in Trash.',
+    message: 'Unsaved changes on this device cannot be kept in Trash, so this cannot be undone.',
     confirmLabel: 'Discard',
   },
   apply: discardDraftRows,

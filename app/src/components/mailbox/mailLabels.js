@@ -1,6 +1,8 @@
 import { isExternalAddress } from '@intray/rules/addresses.js';
 import { normalizeSearchText } from '@intray/rules/search.js';
 
+const normalizedNamesByMembers = new WeakMap();
+
 export const getSubjectLabel = ({ subject }) => subject.trim() || '(no subject)';
 
 /** Outside mail that imitates a colleague is not shown under the name that it claims. */
@@ -14,9 +16,16 @@ export function getSenderLabel(mail, directory, company) {
 export function imitatesColleague({ external, from }, { members }, company) {
   if (!external) return false;
   const name = normalizeSearchText(from.name).trim();
-  const isClaimedMember = (member) =>
-    name === normalizeSearchText(member.name) || name.includes(member.email);
-  return !isExternalAddress(from.address, company) || members.some(isClaimedMember);
+  const hasCompanyDomain = [from.address, name].some((text) => !isExternalAddress(text, company));
+  return hasCompanyDomain || getNormalizedNames(members).has(name);
+}
+
+function getNormalizedNames(members) {
+  if (!normalizedNamesByMembers.has(members)) {
+    const names = members.map((member) => normalizeSearchText(member.name));
+    normalizedNamesByMembers.set(members, new Set(names));
+  }
+  return normalizedNamesByMembers.get(members);
 }
 
 /** Returns "Tom Reyes, sam@cafe.example +2" for the first `addresses` of `recipientCount`. */

@@ -59,7 +59,7 @@ const FolderSplitView = ({ folder, onOpenMenu }) => {
     <SplitView detail={detail} placeholder={PLACEHOLDER}>
       <MailFolderView
         folder={folder}
-        openRow={isWideLayout ? paneRow : null}
+        paneRow={isWideLayout ? paneRow : null}
         onOpenRow={openRow}
         onActionApplied={closeAffectedPane}
         onOpenMenu={onOpenMenu}

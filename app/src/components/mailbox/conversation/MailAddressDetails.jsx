@@ -36,7 +36,11 @@ const AddressField = ({ label, contacts }) =>
             {name ? <AppText variant="strong">{name}</AppText> : null}
             <View className="flex-row items-center gap-1">
               {isExternal ? <Icon name="earth" size={14} tone="warning" /> : null}
-              <AppText selectable tone={isExternal ? 'warning' : 'label'} className="flex-1">
+              <AppText
+                selectable
+                tone={isExternal ? 'warning' : 'label'}
+                className="min-w-0 flex-1"
+              >
                 {address}
               </AppText>
             </View>

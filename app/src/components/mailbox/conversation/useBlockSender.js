@@ -2,7 +2,7 @@ import { normalizeAddress } from '@intray/rules/addresses.js';
 import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { showToast } from '../../../services/toasts';
 import { blockSender } from '../../../store/mailboxSettingsStore';
-import { MOVE_TO_JUNK } from '../mailActions';
+import { createBlockedMailAction } from '../mailActions';
 
 export const canBlockSender = (mail) =>
   mail.external && Boolean(normalizeAddress(mail.from.address));
@@ -17,9 +17,9 @@ export function useBlockSender(mail, onAction) {
       icon: 'account-cancel',
     },
     async () => {
-      await blockSender(mail.from.address);
+      const block = await blockSender(mail.from.address);
       if (mail.folder === 'junk') showToast('Sender blocked');
-      else onAction(MOVE_TO_JUNK);
+      else onAction(createBlockedMailAction(block.id));
     },
   );
   return confirmBlock;

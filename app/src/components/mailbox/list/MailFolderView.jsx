@@ -14,10 +14,10 @@ import { useMailList } from './useMailList';
 import { useRowSelection } from './useRowSelection';
 
 /**
- * Lists `folder`. `openRow` is the row shown beside the list, if any. `onOpenRow` and
+ * Lists `folder`. `paneRow` is the row shown beside the list, if any. `onOpenRow` and
  * `onActionApplied` must keep their identity, or every mounted row renders again.
  */
-const MailFolderView = ({ folder, openRow, onOpenRow, onActionApplied, onOpenMenu }) => {
+const MailFolderView = ({ folder, paneRow, onOpenRow, onActionApplied, onOpenMenu }) => {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState();
   const [swipedRowKey, setSwipedRowKey] = useState(null);
@@ -39,8 +39,16 @@ const MailFolderView = ({ folder, openRow, onOpenRow, onActionApplied, onOpenMen
   const [runAction, moveSheet] = useMailActions(finishAction);
   const closeSwipedRow = useCallback(() => setSwipedRowKey(null), []);
 
+  const toggleSelection = useCallback(
+    (row) => {
+      closeSwipedRow();
+      toggleRow(row);
+    },
+    [closeSwipedRow, toggleRow],
+  );
+
   function getRowPressHandler() {
-    if (isSelecting) return toggleRow;
+    if (isSelecting) return toggleSelection;
     return swipedRowKey ? closeSwipedRow : onOpenRow;
   }
 
@@ -55,10 +63,10 @@ const MailFolderView = ({ folder, openRow, onOpenRow, onActionApplied, onOpenMen
       query={q}
       isSelecting={isSelecting}
       isSelected={isSelected(row)}
-      isOpen={openRow !== null && getRowKey(row) === getRowKey(openRow)}
-      isSwiped={!isSelecting && getRowKey(row) === swipedRowKey}
+      isOpenInPane={paneRow !== null && getRowKey(row) === getRowKey(paneRow)}
+      isSwiped={getRowKey(row) === swipedRowKey}
       onPress={getRowPressHandler()}
-      onToggleSelection={toggleRow}
+      onToggleSelection={toggleSelection}
       onSwipedKeyChange={setSwipedRowKey}
       onAction={runAction}
     />

@@ -2,14 +2,15 @@ import { View } from 'react-native';
 import { isUnreadRow } from '../../../store/mailboxRows';
 import AppText from '../../common/AppText';
 import Icon from '../../common/Icon';
+import StatePill from '../../common/StatePill';
 import MailStatePill from '../../mailStatus/MailStatePill';
 import HighlightedText from '../../search/HighlightedText';
 
 /** The three lines of a row. `description` is the result of `describeRow`. */
 const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
   const isUnread = isUnreadRow(row);
-  // The secondary tone is below a contrast of 4.5 on the highlighted background.
-  const mutedTone = isHighlighted ? 'label' : 'secondary';
+  // Lighter tones are below a contrast of 4.5 on the highlighted background.
+  const getTone = (tone) => (isHighlighted ? 'label' : tone);
   return (
     <>
       <View className="flex-row items-center gap-1.5">
@@ -19,19 +20,15 @@ const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
             query={query}
             variant={isUnread ? 'rowTitle' : 'reading'}
           />
-          {row.mailCount > 1 ? (
-            <AppText variant="label" tone={mutedTone}>
-              {row.mailCount}
-            </AppText>
-          ) : null}
+          {row.mailCount > 1 ? <StatePill label={row.mailCount} /> : null}
           {description.senderDomain ? (
-            <AppText variant="meta" tone="warning" numberOfLines={1} className="flex-1">
+            <AppText variant="meta" tone={getTone('warning')} numberOfLines={1} className="flex-1">
               {description.senderDomain}
             </AppText>
           ) : null}
         </View>
         {row.hasAttachments ? <Icon name="paperclip" size={16} /> : null}
-        <AppText variant="meta" tone={isUnread ? 'action' : mutedTone}>
+        <AppText variant="meta" tone={getTone(isUnread ? 'action' : 'secondary')}>
           {description.time}
         </AppText>
       </View>
@@ -40,7 +37,7 @@ const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
         <View className="min-h-5 flex-row items-center gap-1.5">
           {row.state === 'sent' ? null : <MailStatePill mail={row} />}
           {row.secure ? <Icon name="lock" size={14} tone="brand" /> : null}
-          <TextLine text={description.excerpt} query={query} tone={mutedTone} />
+          <TextLine text={description.excerpt} query={query} tone={getTone('secondary')} />
         </View>
       </View>
     </>

@@ -20,6 +20,7 @@ const TIMING = { duration: 160 };
 /**
  * A swipe reveals the actions of one side, and a full swipe runs the first of them. The list owns
  * `isOpen`, so that one row is open at a time. `itemKey` changes when FlashList recycles the row.
+ * `children(isDisplaced)` renders the row, which must ignore presses while it is displaced.
  */
 const SwipeableRow = ({
   itemKey,
@@ -100,7 +101,7 @@ const SwipeableRow = ({
       ) : null}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={slideStyle}>
-          {children}
+          <View className="bg-card dark:bg-card-dark">{children(revealedSide !== null)}</View>
           {isOpen ? (
             <Pressable
               role="button"

@@ -45,17 +45,19 @@ function getExcerpt(row, company) {
   return row.secure ? 'Secure mail' : row.preview;
 }
 
+// The visible texts keep their order, so that voice control finds the row by them.
 const createAccessibilityLabel = (row, { title, senderDomain, subject, time, excerpt }) =>
   [
     isUnreadRow(row) && 'Unread',
     row.external && 'Outside mail',
+    row.hasAttachments && 'With files',
+    row.mailCount > 1 && 'Conversation',
     title,
+    row.mailCount > 1 && row.mailCount,
     senderDomain,
-    subject,
-    row.mailCount > 1 && `${row.mailCount} mails`,
-    row.state !== 'sent' && MAIL_STATE_LABELS[row.state],
-    row.hasAttachments && 'with files',
     time,
+    subject,
+    row.state !== 'sent' && MAIL_STATE_LABELS[row.state],
     excerpt,
   ]
     .filter(Boolean)

@@ -22,13 +22,16 @@ export function createWorkerPool(log) {
   /** Resolves to the task's result, or to null if it throws, times out or exhausts its heap. */
   const runTask = (name, input, transferList) =>
     limitConcurrency(async () => {
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), PARSER_TIMEOUT_MS);
       try {
-        const signal = AbortSignal.timeout(PARSER_TIMEOUT_MS);
-        return await pool.run(input, { name, transferList, signal });
+        return await pool.run(input, { name, transferList, signal: controller.signal });
       } catch (error) {
         // A parser's error message may quote the mail's content.
         log.warn({ task: name, type: error.name, code: error.code }, 'mail parser task failed');
         return null;
+      } finally {
+        clearTimeout(timer);
       }
     });
 

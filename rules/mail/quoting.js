@@ -1,11 +1,11 @@
 import { addDisplayNames, formatNamedAddress } from './recipients.js';
 
-const SEPARATOR_PATTERN =
+export const SEPARATOR_PATTERN =
   /^-{2,} ?(original message|원본 (메시지|메일)|ursprüngliche nachricht|message d'origine|原始邮件|元のメッセージ) ?-{2,}$/i;
 const FORWARD_SEPARATOR = '---------- Forwarded message ----------';
 const FORWARD_SEPARATOR_PATTERN =
   /^(-{2,} ?(forwarded message|전달된 메(시지|일))|begin forwarded)/i;
-const FROM_HEADER_PATTERN = /^(from|von|de|보낸 ?사람|发件人|差出人) ?[:：]/i;
+export const FROM_HEADER_PATTERN = /^(from|von|de|보낸 ?사람|发件人|差出人) ?[:：]/i;
 const SENT_HEADER_PATTERN = /^(sent|gesendet|envoyé|보낸 ?날짜|发送时间|送信日時) ?[:：]/i;
 const ATTRIBUTION_PATTERN = /(wrote|작성|schrieb.{0,200}|a écrit|escribió|写道|>) ?[:：]$/i;
 const RULE_PATTERN = /^_{5,}$/;

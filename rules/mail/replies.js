@@ -10,7 +10,7 @@ const createPrefixPattern = (prefixes) =>
   new RegExp(`^(?:(?:${prefixes})(?:\\[\\d+\\]|\\(\\d+\\))? ?[:：]\\s*)+`, 'i');
 
 const REPLY_PATTERN = createPrefixPattern(REPLY_PREFIXES);
-const FORWARD_PATTERN = createPrefixPattern(FORWARD_PREFIXES);
+export const FORWARD_PATTERN = createPrefixPattern(FORWARD_PREFIXES);
 const ANY_PREFIX_PATTERN = createPrefixPattern(`${REPLY_PREFIXES}|${FORWARD_PREFIXES}`);
 
 export const createReplySubject = (subject) => replacePrefix(subject, REPLY_PATTERN, 'Re: ');

@@ -118,7 +118,7 @@ const folderIdSchema = yup.string().test({
 export const mailListQuerySchema = pageQuerySchema.shape({
   folder: folderIdSchema.default('inbox'),
   threads: yup.boolean().default(true),
-  filter: yup.string().oneOf(['unread', 'starred', 'files']),
+  filter: yup.string().oneOf(['all', 'unread', 'starred', 'files']).default('all'),
   q: searchTextSchema,
 });
 

@@ -12,13 +12,16 @@ const ROW_COLUMNS = raw(`
   m.subject, m.preview, m.sealed_preview, m.state, m.secure, e.read_at, e.is_outgoing,
   m.scheduled_at, m.approver_id, m.rejection_comment, m.return_reason`);
 
+// Each condition is the predicate of an index.
 const CONVERSATION_FILTERS = {
+  all: sql`AND c.mail_count > 0`,
   unread: sql`AND c.unread_count > 0`,
   starred: sql`AND c.starred_count > 0`,
   files: sql`AND c.with_attachments_count > 0`,
 };
 
 const ENTRY_FILTERS = {
+  all: empty,
   unread: sql`AND e.read_at IS NULL`,
   starred: sql`AND e.starred`,
   files: sql`AND e.has_attachments`,
@@ -40,7 +43,7 @@ const queryConversations = (context, member, query) =>
       JOIN mail_entries e ON e.entry_id = c.entry_id
       JOIN mails m ON m.id = e.mail_id
       WHERE c.member_id = ${member.id} AND c.folder = ${query.folder}
-        ${CONVERSATION_FILTERS[query.filter] ?? empty}`,
+        ${CONVERSATION_FILTERS[query.filter]}`,
     sortKeys: { 'c.listed_at': 'instant', 'c.entry_id': 'integer' },
     page: query,
   });
@@ -52,7 +55,7 @@ const queryEntries = (context, member, query) =>
         (e.read_at IS NULL)::integer AS unread_count, e.starred, e.has_attachments
       FROM mail_entries e JOIN mails m ON m.id = e.mail_id
       WHERE e.member_id = ${member.id} AND e.folder = ${query.folder}
-        ${ENTRY_FILTERS[query.filter] ?? empty} ${buildTextFilter(member, query)}`,
+        ${ENTRY_FILTERS[query.filter]} ${buildTextFilter(member, query)}`,
     sortKeys: { 'e.listed_at': 'instant', 'e.entry_id': 'integer' },
     page: query,
   });

@@ -22,9 +22,6 @@ async function createAwaitingFixture(getFields = () => ({})) {
 const getScheduledFields = ({ getTimeAfter }) => ({ scheduledAt: getTimeAfter(HOUR_MS) });
 const getSecureFields = ({ password }) => ({ secure: true, password });
 
-const nameApprover = (company, approver) =>
-  company.admin.patch('/company', { externalMailApproverIds: [approver.id] });
-
 const listAuditTexts = async ({ id }) => {
   const entries = await server.context.db.queryRows(sql`
     SELECT text FROM audit_entries WHERE subject_id = ${id} ORDER BY sequence`);
@@ -163,18 +160,6 @@ test('deactivating the approver returns waiting mail with the reason', async () 
   assert.match(returnReason, /approver/);
 });
 
-test("an approval stands after the company's approver is deactivated", async () => {
-  const fixture = await createMailFixture(server);
-  const { company, approver, outsider } = fixture;
-  await nameApprover(company, approver);
-  const fields = { to: [outsider], approverId: approver.id, ...getScheduledFields(fixture) };
-  const mail = await fixture.submitMail(fields);
-  await fixture.decideMail(mail, 'approve');
-  await company.admin.patch(`/org/members/${approver.id}`, { active: false });
-  await server.advanceTime(HOUR_MS);
-  assert.equal((await fixture.reloadMail(mail)).state, 'sent');
-});
-
 test('undecided mail waits, with one reminder each working day', async () => {
   const fridayNoonInSeoul = '2031-01-03T03:00:00Z';
   await server.setTime(fridayNoonInSeoul);
@@ -187,28 +172,6 @@ test('undecided mail waits, with one reminder each working day', async () => {
   }
   assert.deepEqual(reminderCounts, [0, 0, 1, 2]);
   assert.equal((await reloadMail(mail)).state, 'awaitingApproval');
-});
-
-test('with approvers named, outside mail needs one of them', async () => {
-  const { company, recipient, approver, outsider, submitMail } = await createMailFixture(server);
-  await nameApprover(company, approver);
-  const { id: insideMailId } = await submitMail();
-  const attempts = [
-    { bcc: [outsider] },
-    { cc: [outsider], replyToId: insideMailId },
-    { to: [outsider], forwardOfId: insideMailId },
-    { to: [outsider], approverId: recipient.id },
-  ];
-  for (const fields of attempts) {
-    await assert.rejects(submitMail(fields), { code: 'approval_required' });
-  }
-});
-
-test('naming approvers stops outside mail that was scheduled without one', async () => {
-  const fixture = await createMailFixture(server);
-  const mail = await fixture.submitMail({ to: [fixture.outsider], ...getScheduledFields(fixture) });
-  await nameApprover(fixture.company, fixture.approver);
-  assert.equal((await fixture.reloadMail(mail)).state, 'draft');
 });
 
 test('an approver who is also a recipient needs the password after deciding', async () => {

@@ -32,6 +32,12 @@ test('a repeated request adds the member once', async () => {
   assert.deepEqual(await admin.post('/org/members', input), first);
 });
 
+test("a new member cannot reuse an existing member's id", async () => {
+  await assert.rejects(admin.post('/org/members', createMemberInput({ id: admin.id })), {
+    status: 404,
+  });
+});
+
 test('a work address outside the company domains is refused', async () => {
   await assert.rejects(
     admin.post('/org/members', createMemberInput({ email: 'a@other.example' })),
@@ -45,6 +51,14 @@ test('a user ID that differs only in case is refused', async () => {
   const input = createMemberInput({ userId: admin.userId.toUpperCase() });
   await assert.rejects(admin.post('/org/members', input), {
     fields: { userId: 'Ada Admin already has this user ID' },
+  });
+});
+
+test('a new member cannot take over a shared address', async () => {
+  const address = `sales@${company.domain}`;
+  await admin.post('/shared-addresses', { address, memberIds: [admin.id] });
+  await assert.rejects(admin.post('/org/members', createMemberInput({ email: address })), {
+    message: /shared address/,
   });
 });
 

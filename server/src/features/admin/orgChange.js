@@ -1,5 +1,4 @@
-import sql from 'sql-template-tag';
-import { getCompany } from '../../common/companies.js';
+import { lockCompany } from '../../common/companies.js';
 import { publishToCompany } from '../../common/realtime/publish.js';
 import { runTransaction } from '../../lib/transactions.js';
 
@@ -9,8 +8,7 @@ import { runTransaction } from '../../lib/transactions.js';
  */
 export const runOrgChange = (context, { companyId }, action) =>
   runTransaction(context, async (tx) => {
-    await tx.db.execute(sql`SELECT FROM companies WHERE id = ${companyId} FOR NO KEY UPDATE`);
-    const result = await action(tx, await getCompany(tx, companyId));
+    const result = await action(tx, await lockCompany(tx, companyId));
     publishToCompany(tx, companyId, 'org.changed');
     return result;
   });

@@ -1,14 +1,19 @@
 import { findMemberAddressErrors } from '@intray/rules/org/memberAddresses.js';
-import { LAST_ADMINISTRATOR_MESSAGE } from '../members/validation.js';
+import {
+  findSharedAddresses,
+  LAST_ADMINISTRATOR_MESSAGE,
+  SHARED_ADDRESS_MESSAGE,
+} from '../members/validation.js';
 
 /** Returns `{row, field, message}` where `entries` conflict with the company or with each other. */
-export function findConflicts(company, members, entries) {
+export async function findConflicts(context, company, members, entries) {
   const importedIds = new Set(entries.map(({ after }) => after.id));
   const otherMembers = members.filter(({ id }) => !importedIds.has(id));
   return [
     ...findDuplicates(entries, 'userIdKey', { field: 'userId', noun: 'user ID' }),
     ...findDuplicates(entries, 'email', { field: 'email', noun: 'address' }),
     ...findAddressErrors(company, otherMembers, entries),
+    ...(await findSharedAddressErrors(context, company, entries)),
     ...findLastAdministratorErrors(otherMembers, entries),
   ];
 }
@@ -32,6 +37,14 @@ function findAddressErrors(company, otherMembers, entries) {
     if (owner) errors.email = `${owner.name} (user ID ${owner.userId}) already has this address`;
     return Object.entries(errors).map(([field, message]) => ({ row, field, message }));
   });
+}
+
+async function findSharedAddressErrors(context, company, entries) {
+  const members = entries.map(({ after }) => after);
+  const sharedAddresses = await findSharedAddresses(context, company, members);
+  return entries
+    .filter(({ after }) => sharedAddresses.has(after.email))
+    .map(({ row }) => ({ row, field: 'email', message: SHARED_ADDRESS_MESSAGE }));
 }
 
 function findLastAdministratorErrors(otherMembers, entries) {

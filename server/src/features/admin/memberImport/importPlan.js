@@ -27,7 +27,7 @@ export async function planImport(context, company, table) {
     return { row, before, after, unitPath: units.getUnitPath(after.unitId) };
   });
 
-  const errors = [...table.errors, ...findConflicts(company, members, entries)];
+  const errors = [...table.errors, ...(await findConflicts(context, company, members, entries))];
   return {
     entries,
     additions: entries.filter(({ before }) => !before),

@@ -1,18 +1,18 @@
 import { ORG_ERROR_CODES } from '@intray/rules/org/errorCodes.js';
 import sql from 'sql-template-tag';
 import { recordAuditEntry } from '../../../common/audit.js';
-import { claimRecordId } from '../../../common/recordIds.js';
 import { createConflictError, createNotFoundError } from '../../../lib/errors.js';
 import { listUnits } from '../../org/index.js';
 import { describeChangedFields } from '../changedFields.js';
 import { runOrgChange } from '../orgChange.js';
+import { claimOrgId } from '../orgIds.js';
 import { assertValidUnit } from './validation.js';
 
 const FIELD_LABELS = { name: 'name', parentId: 'parent', headId: 'head' };
 
 export const createUnit = (context, admin, fields) =>
   runOrgChange(context, admin, async (tx, company) => {
-    const { id, isRepeat } = await claimRecordId(tx, admin, 'unit', fields.id);
+    const { id, isRepeat } = await claimOrgId(tx, admin, 'unit', fields.id);
     if (isRepeat) return getUnit(tx, admin, id);
 
     await saveUnit(tx, { parentId: null, headId: null, ...fields, id, companyId: company.id });

@@ -1,6 +1,7 @@
 import {
   CODE_MAIL_RETRY_PERIOD_MS,
   INVITATION_CODE_LIFETIME_MS,
+  MAX_CODE_MAILS_PER_SWEEP,
   RESET_CODE_LIFETIME_MS,
 } from '@intray/rules/accounts/limits.js';
 import { HOUR_MS, MINUTE_MS } from '@intray/rules/limits.js';
@@ -21,7 +22,8 @@ export const passwordCodeMailJob = {
   async findDueIds(context) {
     const requests = await context.db.queryRows(sql`
       SELECT member_id FROM password_codes
-      WHERE mail_state = 'queued' AND next_attempt_at <= ${context.clock.now()}`);
+      WHERE mail_state = 'queued' AND next_attempt_at <= ${context.clock.now()}
+      ORDER BY next_attempt_at LIMIT ${MAX_CODE_MAILS_PER_SWEEP}`);
     return requests.map(({ memberId }) => memberId);
   },
 };

@@ -1,3 +1,4 @@
+import { MAX_CODE_MAILS_PER_SWEEP } from '@intray/rules/accounts/limits.js';
 import sql from 'sql-template-tag';
 import { enqueueJobs } from '../../lib/jobs.js';
 import { passwordCodeMailJob } from './passwordCodeMailJob.js';
@@ -20,7 +21,8 @@ export async function queuePasswordCodes(tx, memberIds) {
     SELECT id, ${now}, ${now} FROM members
     WHERE id = ANY (${memberIds}) AND active AND recovery_email IS NOT NULL
     ON CONFLICT DO NOTHING`);
-  await enqueueJobs(tx, passwordCodeMailJob.name, memberIds);
+  // Later sweeps enqueue the rest.
+  await enqueueJobs(tx, passwordCodeMailJob.name, memberIds.slice(0, MAX_CODE_MAILS_PER_SWEEP));
 }
 
 export const revokePasswordCodes = (tx, memberIds) =>

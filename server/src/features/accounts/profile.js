@@ -1,7 +1,7 @@
 import { findMemberAddressErrors } from '@intray/rules/org/memberAddresses.js';
 import sql from 'sql-template-tag';
 import { assertAccountPassword } from '../../common/accountPassword.js';
-import { getCompany } from '../../common/companies.js';
+import { getCompany, lockCompany } from '../../common/companies.js';
 import { publishToCompany, publishToMembers } from '../../common/realtime/publish.js';
 import { runTransaction } from '../../lib/transactions.js';
 import { assertNoFieldErrors } from '../../lib/validation.js';
@@ -24,6 +24,8 @@ export async function changeRecoveryEmail(context, member, { recoveryEmail, curr
   assertNoFieldErrors(findMemberAddressErrors({ email: member.email, recoveryEmail }, company));
   await assertAccountPassword(context, member, currentPassword, 'currentPassword');
   return runTransaction(context, async (tx) => {
+    // An administrator's edit in progress would write the old address back.
+    await lockCompany(tx, company.id);
     await tx.db.execute(sql`
       UPDATE members SET recovery_email = ${recoveryEmail} WHERE id = ${member.id}`);
     await revokePasswordCodes(tx, [member.id]);

@@ -1,7 +1,7 @@
-import { showErrorToast } from '../../services/toasts';
+import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { deleteUnit, updateUnit } from '../../store/adminStore';
 import { useDirectory } from '../../store/directoryStore';
-import { requestConfirmation } from '../../store/overlayStore';
 import MenuButton from '../common/MenuButton';
 import DirectoryRow from '../org/DirectoryRow';
 
@@ -10,7 +10,15 @@ const EditableUnitRow = ({ unit, onEdit }) => {
   const { units, getMember } = useDirectory();
   const siblings = units.filter(({ parentId }) => parentId === unit.parentId);
   const index = siblings.findIndex(({ id }) => id === unit.id);
-  const moveUnit = (order) => updateUnit(unit.id, { order }).catch(showErrorToast);
+  const [moveUnit] = useAction((order) => updateUnit(unit.id, { order }));
+  const [confirmDeletion] = useConfirmedAction(
+    {
+      title: `Delete ${unit.name}?`,
+      message: 'Only a unit without members or other units in it can be deleted.',
+      confirmLabel: 'Delete',
+    },
+    () => deleteUnit(unit.id),
+  );
 
   const menuActions = [
     { label: 'Rename, move or set head', icon: 'pencil-outline', onPress: () => onEdit(unit) },
@@ -25,7 +33,7 @@ const EditableUnitRow = ({ unit, onEdit }) => {
       label: 'Delete unit',
       icon: 'delete-outline',
       tone: 'danger',
-      onPress: () => confirmDeletion(unit).catch(showErrorToast),
+      onPress: confirmDeletion,
     },
   ];
 
@@ -48,14 +56,5 @@ const EditableUnitRow = ({ unit, onEdit }) => {
     />
   );
 };
-
-async function confirmDeletion({ id, name }) {
-  const isConfirmed = await requestConfirmation({
-    title: `Delete ${name}?`,
-    message: 'Only a unit without members or other units in it can be deleted.',
-    confirmLabel: 'Delete',
-  });
-  if (isConfirmed) await deleteUnit(id);
-}
 
 export default EditableUnitRow;

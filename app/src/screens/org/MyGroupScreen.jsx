@@ -5,12 +5,11 @@ import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import GroupSheet from '../../components/org/GroupSheet';
 import MemberRow from '../../components/org/MemberRow';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDirectoryList } from '../../hooks/useDirectorySource';
 import { useMyGroups } from '../../hooks/useMyGroups';
 import { useDirectory } from '../../store/directoryStore';
 import { deleteGroup } from '../../store/orgStore';
-import { requestConfirmation } from '../../store/overlayStore';
 
 const MyGroupScreen = ({ navigation, route }) => {
   const group = useMyGroups().find(({ id }) => id === route.params.id);
@@ -27,16 +26,17 @@ const GroupMembers = ({ group, onDeleted }) => {
   const [isEditing, setIsEditing] = useState(false);
   const openEditor = () => setIsEditing(true);
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmDeletion] = useConfirmedAction(
+    {
       title: `Delete ${group.name}?`,
       message: 'Its people stay in the organization chart.',
       confirmLabel: 'Delete',
-    });
-    if (!isConfirmed) return;
-    await deleteGroup(group.id);
-    onDeleted();
-  });
+    },
+    async () => {
+      await deleteGroup(group.id);
+      onDeleted();
+    },
+  );
 
   const menuActions = [
     { label: 'Rename or change people', icon: 'pencil-outline', onPress: openEditor },

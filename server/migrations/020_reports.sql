@@ -74,6 +74,7 @@ CREATE TABLE report_entries (
   confirmed_at timestamptz(3),
   PRIMARY KEY (report_id, member_id)
 );
+CREATE INDEX ON report_entries (member_id, report_date);
 CREATE INDEX ON report_entries (member_id, is_pinned, report_date, sequence);
 CREATE INDEX ON report_entries (member_id, type, is_pinned, report_date, sequence);
 CREATE INDEX ON report_entries (member_id, author_id, is_pinned, report_date, sequence);

@@ -1,19 +1,21 @@
 import { EXPORT_SIZE_MESSAGE } from '@intray/rules/reports/exportFile.js';
-import {
-  MAX_EXPORT_CELL_COUNT,
-  MAX_EXPORT_REPORT_COUNT,
-  MAX_EXPORT_TEXT_BYTES,
-} from '@intray/rules/reports/limits.js';
+import { MAX_EXPORT_REPORT_COUNT, MAX_EXPORT_TEXT_BYTES } from '@intray/rules/reports/limits.js';
 import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
 import sql from 'sql-template-tag';
-import writeExcelFile from 'write-excel-file/node';
 import { createTooLargeError } from '../../../lib/errors.js';
 import { queryPage } from '../../../lib/paging.js';
-import { createExportColumns } from './exportColumns.js';
 import { buildListSource, LIST_SORT_KEYS } from './listReports.js';
 
 // A workbook is built in memory, so a process builds one at a time.
 const limitExports = pLimit(1);
+// Building the largest one would hold the event loop for about half a second.
+const workbookPool = new Piscina({
+  filename: new URL('./writeWorkbook.js', import.meta.url).href,
+  name: 'writeWorkbook',
+  minThreads: 0,
+  maxThreads: 1,
+});
 
 /** Resolves to an .xlsx Buffer of the reports in `filter`, or throws a 413 past the export limits. */
 export async function exportReports(context, member, filter) {
@@ -25,7 +27,11 @@ export async function exportReports(context, member, filter) {
   if (reportCount > MAX_EXPORT_REPORT_COUNT || textBytes > MAX_EXPORT_TEXT_BYTES) {
     throw createTooLargeError(EXPORT_SIZE_MESSAGE);
   }
-  return limitExports(async () => writeWorkbook(await loadReports(context, source)));
+  const bytes = await limitExports(async () =>
+    workbookPool.run(await loadReports(context, source)),
+  );
+  if (!bytes) throw createTooLargeError(EXPORT_SIZE_MESSAGE);
+  return Buffer.from(bytes);
 }
 
 async function loadReports(context, source) {
@@ -46,19 +52,4 @@ async function loadReports(context, source) {
     ...report,
     form: formsByKey.get(`${report.formId} ${report.formVersion}`),
   }));
-}
-
-function writeWorkbook(reports) {
-  const columns = createExportColumns(reports);
-  if (reports.length * columns.length > MAX_EXPORT_CELL_COUNT) {
-    throw createTooLargeError(EXPORT_SIZE_MESSAGE);
-  }
-  const headerRow = columns.map(({ header }) => ({ value: header, fontWeight: 'bold' }));
-  const rows = reports.map((report) => columns.map(({ getCell }) => getCell(report)));
-  return writeExcelFile([headerRow, ...rows], {
-    sheet: 'Reports',
-    columns: columns.map(({ width }) => ({ width })),
-    dateFormat: 'yyyy-mm-dd',
-    stickyRowsCount: 1,
-  }).toBuffer();
 }

@@ -27,9 +27,8 @@ export const listReportsWithContent = async (context, member, query) =>
 /** Returns the set of authors of whom `member` may read a daily report for `date`. */
 export async function listDailyAuthorIds(context, member, date) {
   const rows = await context.db.queryRows(sql`
-    SELECT r.author_id FROM reports r
-    WHERE r.company_id = ${member.companyId} AND r.report_date = ${date} AND r.type = 'daily'
-      AND r.withdrawn_at IS NULL AND ${buildReadCondition(member, raw('r.id'))}`);
+    SELECT author_id FROM report_entries
+    WHERE member_id = ${member.id} AND report_date = ${date} AND type = 'daily'`);
   return new Set(rows.map((row) => row.authorId));
 }
 
@@ -80,6 +79,7 @@ const queryReportPage = (context, member, query) =>
       ${buildListSource(member, query)}`,
     sortKeys: LIST_SORT_KEYS,
     page: query,
+    prepare: false,
   });
 
 function presentSummary({ sequence, body, form, values, ...report }) {

@@ -6,25 +6,9 @@ import { createNotFoundError } from '../../../lib/errors.js';
  * Sums the number fields of a form over every report in the period that `member` may read.
  * `total` and each row of `days` and `authors` have `sums`, in the order of `fields`.
  */
-export async function getTotals(context, member, { formId, from, to }) {
-  const fields = await listNumberFields(context, member, formId);
-  const sumExpressions = fields.map(
-    ({ key, versions }) =>
-      sql`sum((r.form_values -> ${key}::text)::numeric) FILTER (WHERE r.form_version = ANY (${versions}))`,
-  );
-  const sumsExpression = fields.length > 0 ? sql`ARRAY[${join(sumExpressions)}]` : sql`'{}'`;
-  const rows = await context.db.queryRows(
-    sql`
-      SELECT r.report_date AS date, r.author_id, count(*) AS report_count,
-        ${sumsExpression}::float8[] AS sums
-      FROM reports r
-      WHERE r.form_id = ${formId} AND r.report_date BETWEEN ${from} AND ${to}
-        AND r.withdrawn_at IS NULL AND ${buildReadCondition(member, raw('r.id'))}
-      GROUP BY GROUPING SETS ((r.report_date), (r.author_id), ())
-      ORDER BY r.report_date, r.author_id`,
-    { prepare: false },
-  );
-
+export async function getTotals(context, member, query) {
+  const fields = await listNumberFields(context, member, query.formId);
+  const rows = await querySums(context, member, query, fields);
   const total = rows.find((row) => !row.date && !row.authorId);
   const isShown = (_, index) => fields[index].isCurrent || total.sums[index] !== null;
   const presentRow = ({ reportCount, sums }) => ({
@@ -62,4 +46,24 @@ async function listNumberFields(context, member, formId) {
     }
   }
   return [...fieldsByIdentity.values()];
+}
+
+function querySums(context, member, { formId, from, to }, fields) {
+  const sumExpressions = fields.map(
+    ({ key, versions }) =>
+      sql`sum((r.form_values -> ${key}::text)::numeric) FILTER (WHERE r.form_version = ANY (${versions}))`,
+  );
+  const sumsExpression = fields.length > 0 ? sql`ARRAY[${join(sumExpressions)}]` : sql`'{}'`;
+  // As a scalar subquery the access check is a lookup per report, not a scan of all readers.
+  return context.db.queryRows(
+    sql`
+      SELECT r.report_date AS date, r.author_id, count(*) AS report_count,
+        ${sumsExpression}::float8[] AS sums
+      FROM reports r
+      WHERE r.form_id = ${formId} AND r.report_date BETWEEN ${from} AND ${to}
+        AND r.withdrawn_at IS NULL AND (SELECT ${buildReadCondition(member, raw('r.id'))})
+      GROUP BY GROUPING SETS ((r.report_date), (r.author_id), ())
+      ORDER BY r.report_date, r.author_id`,
+    { prepare: false },
+  );
 }

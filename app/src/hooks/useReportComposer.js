@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { openScreen } from '../services/navigation';
 import { showToast, showWarningToast } from '../services/toasts';
 import { requestConfirmation } from '../store/overlayStore';
-import { forkReportDraft, reportDrafts, submitReport } from '../store/reportDraftStore';
+import { reportDrafts, submitReport } from '../store/reportDraftStore';
 import { MAIL_OPTION_NAMES } from '../utils/reportComposerValues';
 import { useAppForm, useSubmit } from './useAppForm';
 import { useDraft } from './useDraft';
@@ -76,8 +76,8 @@ export function useReportComposer(start) {
     await submitValues({ ...values, reportId, reportVersion });
   }
 
-  async function forkDraft() {
-    navigation.replace('ReportCompose', { id: await forkReportDraft(start.id, form.getValues()) });
+  function forkDraft() {
+    navigation.replace('ReportCompose', { id: reportDrafts.forkDraft(start.id, form.getValues()) });
   }
 
   return { form, submit, isSubmitting, hasConflict, forkDraft };

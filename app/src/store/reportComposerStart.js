@@ -1,7 +1,7 @@
 import { getZonedDate } from '@intray/rules/dates.js';
 import { randomUUID } from 'expo-crypto';
 import { reportsApi } from '../api/reports';
-import { isRetryableError } from '../utils/errors';
+import { AppError } from '../utils/errors';
 import {
   createBlankValues,
   createCopyValues,
@@ -34,17 +34,12 @@ export async function findLastReportId({ type, form }) {
 async function loadDraft(id) {
   const localDraft = reportDrafts.getDraft(id);
   if (localDraft && !localDraft.isSynced) return localDraft;
-  try {
-    assertOnline();
-    const serverDraft = await reportsApi.getDraft(id);
-    if (serverDraft.version === localDraft?.version) return localDraft;
-    await reportDrafts.discardDraft(id);
-    return { id, version: serverDraft.version, values: fromServerDraft(serverDraft) };
-  } catch (error) {
-    if (localDraft && isRetryableError(error)) return localDraft;
-    if (error.status === 404) await reportDrafts.discardDraft(id);
-    throw error;
-  }
+  const serverDraft = await reportDrafts.fetchServerCopy(id).catch((error) => {
+    if (!localDraft) throw error;
+  });
+  if (reportDrafts.getDraft(id)) return localDraft;
+  if (!serverDraft) throw new AppError({ status: 404, message: 'This draft is gone' });
+  return { id, version: serverDraft.version, values: fromServerDraft(serverDraft) };
 }
 
 async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...params }) {
@@ -59,7 +54,7 @@ async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...pa
 }
 
 async function loadDefaultValues({ type = 'daily', formId, reportDate }) {
-  const overview = type === 'daily' ? await loadData(reportOverviewStore) : undefined;
+  const overview = type === 'daily' ? await loadOverview() : undefined;
   const openDuty = overview?.duties.find((duty) => !duty.reportId);
   const form = await loadForm(formId ?? openDuty?.formId ?? overview?.usualFormId);
   return createBlankValues({
@@ -76,9 +71,9 @@ async function loadForm(formId) {
   return findForm();
 }
 
-async function loadData(store) {
-  if (!store.getData()) await store.refresh();
-  return store.getData();
+async function loadOverview() {
+  if (!reportOverviewStore.getData()) await reportOverviewStore.refresh();
+  return reportOverviewStore.getData();
 }
 
 const loadReport = async (id) => reportDetailStore.getData(id) ?? reportsApi.getReport(id);

@@ -1,9 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { reportsApi } from '../api/reports';
 import { defineDraftKind } from '../services/drafts/draftKinds';
 import { useDrafts } from '../services/drafts/draftStore';
-import { uploadAttachments } from '../services/uploads';
 import { defineQueuedAction } from '../services/sendQueue';
+import { uploadAttachments } from '../services/uploads';
 import { ignoreNotFound } from '../utils/errors';
 import { toReportInput } from '../utils/reportComposerValues';
 import { createListStore } from './createListStore';
@@ -16,6 +15,7 @@ export const reportDrafts = defineDraftKind({
   secretFields: ['password'],
   saveRemote: async (draft) =>
     reportsApi.saveDraft(draft.id, await createRequest(draft, draft.values)),
+  loadRemote: reportsApi.getDraft,
 });
 
 export const reportDraftListStore = createListStore({
@@ -47,14 +47,6 @@ export async function discardReportDraft(id) {
   await reportDrafts.discardDraft(id);
   removeFromDraftList(id);
   await queueDraftDeletion({ id });
-}
-
-/** Moves this device's text to a new draft, leaving the server's copy of `id`. Resolves to its id. */
-export async function forkReportDraft(id, values) {
-  const forkId = randomUUID();
-  reportDrafts.saveDraft(forkId, values);
-  await reportDrafts.removeDraft(id);
-  return forkId;
 }
 
 const createRequest = async ({ id, version, editorId }, values) => ({

@@ -16,6 +16,7 @@ import RecipientField from '../../fields/RecipientField';
 import SwitchField from '../../fields/SwitchField';
 import TextField from '../../fields/TextField';
 import FormFieldInputs from '../../forms/FormFieldInputs';
+import AlreadyFiledNotice from './AlreadyFiledNotice';
 import OutsideCopyFields from './OutsideCopyFields';
 import ReportSetupFields from './ReportSetupFields';
 
@@ -39,6 +40,7 @@ const ReportComposer = ({ start, sendNow }) => {
             actions={[{ label: 'Keep both', onPress: forkDraft }]}
           />
         ) : null}
+        <AlreadyFiledNotice control={control} draftId={start.id} />
         <ReportSetupFields form={form} draftId={start.id} />
         {reportForm?.fields.length > 0 ? (
           <Card>

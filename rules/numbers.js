@@ -2,6 +2,7 @@ import { MAX_FORM_NUMBER } from './limits.js';
 
 const PLAIN_NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 const GROUPED_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2}([, '])\d{3}(\1\d{3})*(\.\d+)?$/;
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 });
 
 /**
  * Parses a number as people type it. The decimal mark is a point; commas, spaces or apostrophes
@@ -29,4 +30,4 @@ function removeUnit(text, unit) {
 const checkNumberRange = (value) =>
   Math.abs(value) < MAX_FORM_NUMBER ? { value } : { error: 'This number is too large' };
 
-export const formatNumber = (value) => value.toLocaleString('en-US', { maximumFractionDigits: 6 });
+export const formatNumber = (value) => NUMBER_FORMAT.format(value);

@@ -7,6 +7,7 @@ export async function seedOccasionalReports({ server, company, members }, tripFo
   await seedTripReport(members, tripForm, addDaysToDate(dates.at(-1), 7));
   await setLocalTime(dates.at(-4), '14:35');
   await seedDisplayReport(members);
+  await server.runDueJobs();
   await setLocalTime(dates.at(-2), '15:10');
   await seedOpenQuestion(members);
 }

@@ -43,7 +43,7 @@ const AddressesAndOptions = ({ form }) => (
     />
     <MailOptionsField
       form={form}
-      title="Options for the outside copy"
+      title="Outside copy options"
       recipientFields={['externalEmails']}
     />
     <AppText variant="meta">

@@ -22,7 +22,7 @@ const ReportShortcuts = ({ teamCounts }) => (
       <Shortcut
         screen="ReportTotals"
         title="Totals"
-        description="By day, person"
+        description="With charts"
         icon="chart-bar"
         tone="brand"
       />

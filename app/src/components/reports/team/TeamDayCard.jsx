@@ -11,7 +11,7 @@ const TeamDayCard = ({ counts }) => {
   const { text, percent } = describeProgress(counts);
   const details = ['missing', 'away']
     .filter((status) => counts[status] > 0)
-    .map((status) => `${counts[status]} ${status}`);
+    .map((status) => `${counts[status]}\u00a0${status}`);
   const description = [text, ...details].join(' · ');
   return (
     <Card aria-label={`Team day: ${description}`} onPress={() => openScreen('TeamDay')}>

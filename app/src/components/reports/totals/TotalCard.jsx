@@ -32,7 +32,10 @@ const TotalCard = ({ totals: { fields, total, authors, previous }, fieldIndex, p
           </View>
         ) : null}
         <AppText variant="meta" tone="inverse">
-          {formatPeriod(period)} · {formatCount(total.reportCount, 'report')} from{' '}
+          {formatPeriod(period)}
+        </AppText>
+        <AppText variant="meta" tone="inverse">
+          {formatCount(total.reportCount, 'report')} from{' '}
           {formatCount(authors.length, 'person', 'people')}
         </AppText>
       </Gradient>

@@ -12,9 +12,12 @@ const TotalsBreakdown = ({ title, field, rows }) => {
   const renderRow = ({ key, label, sum, reportCount }) => (
     <View key={key} className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <AppText variant="label" className="flex-1">
-          {label} <AppText variant="meta">· {formatCount(reportCount, 'report')}</AppText>
-        </AppText>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="label" className="shrink">
+            {label}
+          </AppText>
+          <AppText variant="meta">{formatCount(reportCount, 'report')}</AppText>
+        </View>
         <AppText variant="strong" className="max-w-[55%] text-right">
           {formatFormValue(field, sum)}
         </AppText>

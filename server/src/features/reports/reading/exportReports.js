@@ -15,6 +15,7 @@ const workbookPool = new Piscina({
   name: 'writeWorkbook',
   minThreads: 0,
   maxThreads: 1,
+  resourceLimits: { maxYoungGenerationSizeMb: 8 },
 });
 
 /** Resolves to an .xlsx Buffer of the reports in `filter`, or throws a 413 past the export limits. */

@@ -6,7 +6,7 @@ const DetailRow = ({ label, value }) => (
     <AppText tone="secondary" className="max-w-[50%]">
       {label}
     </AppText>
-    <AppText variant="strong" selectable className="flex-1 text-right">
+    <AppText variant="strong" selectable className="min-w-0 flex-1 text-right">
       {value}
     </AppText>
   </View>

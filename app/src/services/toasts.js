@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getErrorMessage } from '../utils/errors';
+import { addSessionListener } from './sessionEvents';
 
 const DEFAULT_DURATION_MS = 3500;
 const ERROR_DURATION_MS = 6000;
@@ -8,6 +9,9 @@ const ERROR_DURATION_MS = 6000;
 const SHOW_DELAY_MS = 50;
 
 let protectedUntil = 0;
+
+// A toast may quote a notification, which the next person on the device must not see.
+addSessionListener({ onEnd: () => Toast.hide() });
 
 /** `action` is `{label, onPress}`. An `isLowPriority` toast never replaces one that offers Undo. */
 export function showToast(message, options = {}) {

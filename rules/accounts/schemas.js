@@ -7,7 +7,7 @@ import {
 } from '../limits.js';
 import { addressSchema, createLineSchema, yup } from '../schemas.js';
 
-export const companyCodeSchema = createLineSchema(40).required('Enter your company code');
+const companyCodeSchema = createLineSchema(40).required('Enter your company code');
 
 export const userIdSchema = createLineSchema(MAX_NAME_LENGTH).required('Enter a user ID');
 

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@intray/rules/limits.js';
+import sql from 'sql-template-tag';
 import { seedApprovals } from './seedApprovals.js';
 import { seedArchive } from './seedArchive.js';
 import { seedIncomingMail } from './seedIncomingMail.js';
@@ -38,6 +39,8 @@ export async function seedSampleCompany(server) {
   for (const seedModule of MODULE_SEEDERS) {
     await seedModule({ server, now, setMinutesAgo, ...organization });
   }
+  await server.context.db.execute(sql`
+    UPDATE notifications SET read = true WHERE created_at < ${new Date(now - DAY_MS / 2)}`);
   await server.setTime(new Date());
   return organization;
 }

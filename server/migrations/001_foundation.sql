@@ -137,8 +137,8 @@ CREATE TABLE notifications (
   sequence bigint GENERATED ALWAYS AS IDENTITY,
   PRIMARY KEY (id, recipient_id)
 );
-CREATE INDEX ON notifications (recipient_id, sequence DESC);
-CREATE INDEX ON notifications (recipient_id, module, sequence DESC);
+CREATE INDEX ON notifications (recipient_id, created_at, sequence);
+CREATE INDEX ON notifications (recipient_id, module, created_at, sequence);
 CREATE INDEX ON notifications (recipient_id) WHERE NOT read;
 CREATE INDEX ON notifications (source_id);
 

@@ -10,7 +10,7 @@ export async function listNotifications(context, member, query) {
       SELECT id, recipient_id, module, source_id, link, text, read, created_at, sequence
       FROM notifications
       WHERE recipient_id = ${member.id} ${query.module ? sql`AND module = ${query.module}` : empty}`,
-    sortKeys: { sequence: 'integer' },
+    sortKeys: { created_at: 'instant', sequence: 'integer' },
     page: query,
   });
   return mapPage(page, ({ sequence, ...notification }) => notification);

@@ -11,6 +11,7 @@ import {
   getInput,
   getText,
   openTab,
+  pickSuggestion,
   setOffline,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -47,7 +48,7 @@ test('Acceptance check 5: Mention', async ({ company, openApp }) => {
   await openRoom(anaPage, room.name);
 
   await getInput(anaPage, 'Message').fill('@B');
-  await getButton(anaPage, 'Add Ben').click();
+  await pickSuggestion(anaPage, 'Ben');
   await getInput(anaPage, 'Message').pressSequentially('check');
   await getButton(anaPage, 'Send').click();
 

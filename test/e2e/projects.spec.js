@@ -8,6 +8,7 @@ import {
   openModule,
   openTab,
   pickDateTime,
+  pickSuggestion,
   setOffline,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -127,7 +128,7 @@ test('a mention in a comment leads the colleague to the comment', async ({ compa
   await openProject(page);
   await page.getByRole('radio', { name: 'Comments' }).click();
   await getInput(page, 'Write a comment').pressSequentially('Cups are late @Mi');
-  await getButton(page, /^Add Mina Seo/).click();
+  await pickSuggestion(page, 'Mina Seo');
   await getButton(page, 'Send').click();
   await expect(getInput(page, 'Write a comment')).toHaveValue('');
   await expectAccessible(page);

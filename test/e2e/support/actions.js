@@ -32,8 +32,11 @@ export async function openModule(page, label) {
 
 export async function addRecipient(page, fieldLabel, name) {
   await getInput(page, fieldLabel).fill(name);
-  await page.getByRole('button', { name: `Add ${name}` }).click();
+  await pickSuggestion(page, name);
 }
+
+export const pickSuggestion = (page, name) =>
+  page.getByRole('group', { name: 'Suggestions' }).getByRole('button', { name }).first().click();
 
 /** `file` is `{name, mimeType, buffer}`; `source` is 'Files' or 'Album'. */
 export async function attachFile(page, file, source = 'Files') {

@@ -45,6 +45,7 @@ const PagedList = ({ list, header, empty, renderItem, ...props }) => {
         refreshing={isRefreshing}
         onRefresh={refresh}
         maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...props}
       />

@@ -7,6 +7,7 @@ const ScrollBody = ({ onRefresh, children, ...props }) => {
   return (
     <ScrollView
       className="flex-1"
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh ? <RefreshControl refreshing={isRefreshing} onRefresh={refresh} /> : undefined

@@ -28,7 +28,7 @@ const Sheet = ({ title, subtitle, onClose, footer, isPadded = true, children }) 
           </View>
           <IconButton variant="onGradient" icon="close" label="Close" onPress={onClose} />
         </Gradient>
-        <ScrollView className="shrink grow-0" keyboardShouldPersistTaps="handled">
+        <ScrollView className="shrink grow-0" tabIndex={0} keyboardShouldPersistTaps="handled">
           <View className={isPadded ? 'gap-4 p-4' : 'py-2'}>{children}</View>
         </ScrollView>
         {footer ? <FooterBar>{footer}</FooterBar> : null}

@@ -5,11 +5,14 @@ import ListRow from '../common/ListRow';
 /** `suggestions` are `{key, title, subtitle, icon}`. One without an icon is a person. */
 const SuggestionList = ({ suggestions, onSelect }) =>
   suggestions.length > 0 ? (
-    <View className="rounded-xl border border-line bg-card dark:border-line-dark dark:bg-card-dark">
+    <View
+      role="group"
+      aria-label="Suggestions"
+      className="rounded-xl border border-line bg-card dark:border-line-dark dark:bg-card-dark"
+    >
       {suggestions.map((suggestion) => (
         <ListRow
           key={suggestion.key}
-          aria-label={['Add ' + suggestion.title, suggestion.subtitle].filter(Boolean).join(', ')}
           title={suggestion.title}
           subtitle={suggestion.subtitle}
           icon={suggestion.icon}

@@ -29,6 +29,7 @@ const SwitchRow = ({
         hitSlop={12}
         trackColor={{ false: palette.secondary, true: palette.action }}
         thumbColor={palette.inverse}
+        activeThumbColor={palette.inverse}
       />
     </View>
   );

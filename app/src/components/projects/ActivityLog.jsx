@@ -10,7 +10,6 @@ import PagedList from '../common/PagedList';
 
 const ActivityLog = ({ projectId }) => (
   <PagedList
-    tabIndex={0}
     list={usePagedList(projectActivityStore, { projectId })}
     renderItem={(activity) => <ActivityRow activity={activity} />}
     empty={{ icon: 'history', title: 'No activity yet' }}

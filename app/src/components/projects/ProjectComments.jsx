@@ -9,12 +9,7 @@ const ProjectComments = ({ project }) => {
   const scrollToNewest = () => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <>
-      <ScrollBody
-        ref={scrollRef}
-        tabIndex={0}
-        onContentSizeChange={scrollToNewest}
-        onLayout={scrollToNewest}
-      >
+      <ScrollBody ref={scrollRef} onContentSizeChange={scrollToNewest} onLayout={scrollToNewest}>
         <CommentList comments={project.comments} />
       </ScrollBody>
       <CommentComposer

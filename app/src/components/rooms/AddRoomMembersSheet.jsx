@@ -1,28 +1,21 @@
 import { addedMembersSchema } from '@intray/rules/rooms/schemas.js';
-import { useAppForm } from '../../hooks/useAppForm';
 import { addRoomMembers } from '../../store/roomStore';
-import FormSheet from '../common/FormSheet';
-import RecipientField from '../fields/RecipientField';
+import MemberListSheet from '../common/MemberListSheet';
 
-const AddRoomMembersSheet = ({ room, onClose }) => {
-  const form = useAppForm(addedMembersSchema, { memberIds: [] });
-  return (
-    <FormSheet
-      title="Add members"
-      form={form}
-      submitLabel="Add to room"
-      onSubmit={({ memberIds }) => addRoomMembers(room.id, memberIds)}
-      onClose={onClose}
-    >
-      <RecipientField
-        control={form.control}
-        name="memberIds"
-        label="People"
-        hint="They can read the earlier messages too."
-        isEligible={(member) => !room.memberIds.includes(member.id)}
-      />
-    </FormSheet>
-  );
-};
+const AddRoomMembersSheet = ({ room, onClose }) => (
+  <MemberListSheet
+    title="Add members"
+    submitLabel="Add to room"
+    schema={addedMembersSchema}
+    field={{
+      name: 'memberIds',
+      label: 'People',
+      hint: 'They can read the earlier messages too.',
+      isEligible: (member) => !room.memberIds.includes(member.id),
+    }}
+    onSubmit={(memberIds) => addRoomMembers(room.id, memberIds)}
+    onClose={onClose}
+  />
+);
 
 export default AddRoomMembersSheet;

@@ -3,7 +3,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useDirectory } from '../../../store/directoryStore';
 import { shareReportExport } from '../../../store/reportStore';
 import { formatPlainDate } from '../../../utils/format';
-import { formatPeriod } from '../../../utils/reportFormat';
 import AppButton from '../../common/AppButton';
 import Card from '../../common/Card';
 import ChipRow from '../../common/ChipRow';
@@ -21,7 +20,7 @@ const TotalsResult = ({ totals, query, fieldIndex, onSelectField }) => {
       <EmptyNotice
         icon="chart-bar"
         title="No reports in this period"
-        message={`You can read no report on this form for ${formatPeriod(query)}. Choose another period or form.`}
+        message="Totals count the reports that you wrote or received. Choose another period or form."
       />
     );
   }

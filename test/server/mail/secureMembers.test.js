@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '@intray/rules/limits.js';
 import { createMailFixture } from '../../support/mail.js';
@@ -140,4 +141,13 @@ test('a replier cannot replace the password that their reply inherited', async (
   const reply = await recipient.post('/mail', { to: [sender.email], replyToId: mail.id });
   const input = { password: createRandomName('new-') };
   await assert.rejects(recipient.post(`/mail/${reply.id}/password`, input), { status: 403 });
+});
+
+test('repeating a reply does not reveal whether a guess at the password is right', async () => {
+  const { sender, recipient, mail, password } = await createSecureFixture();
+  const reply = { id: randomUUID(), to: [sender.email], replyToId: mail.id };
+  await recipient.post('/mail', reply);
+  for (const guess of [createRandomName('pw-'), password]) {
+    await assert.rejects(recipient.post('/mail', { ...reply, password: guess }), { status: 409 });
+  }
 });

@@ -40,7 +40,9 @@ function assertNoNewRecipient(mail, parent) {
 
 /** A submit that differs from the first only in `password` is an edit, not a repeat. */
 export async function assertSamePassword(tx, mail, password) {
-  const passwordRow = await findPasswordRow(tx, mail.passwordId);
+  // Never the inherited password of `mail.passwordId`: this check has no lockout, so a recipient
+  // could guess that one by repeating a reply.
+  const passwordRow = await findPasswordRow(tx, mail.id);
   const isSame = await verifyPassword(passwordRow?.passwordHash, password);
   if (!isSame) throw createVersionConflictError();
 }

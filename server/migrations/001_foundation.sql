@@ -105,9 +105,10 @@ CREATE TABLE files (
   uploaded_by uuid,
   sealed_name bytea NOT NULL,
   mime text NOT NULL,
-  size_bytes integer NOT NULL,
   storage_key text NOT NULL,
-  cipher_parameters bytea NOT NULL,
+  -- Both are null until the content has been written.
+  size_bytes integer,
+  cipher_parameters bytea,
   -- When the file was uploaded or last detached; null once it is known to be attached.
   unattached_since timestamptz(3)
 );

@@ -26,6 +26,24 @@ const MAX_EXTENSION_LENGTH = 16;
  */
 export async function storeFile(context, uploader, { name, mime, content }) {
   const storageKey = randomUUID();
+  const file = {
+    id: randomUUID(),
+    name: sanitizeFileName(name ?? ''),
+    mime: MIME_PATTERN.test(mime) ? mime.toLowerCase() : 'application/octet-stream',
+  };
+  // The row comes first, so that the sweep also finds content whose write a crash interrupted.
+  await context.db.execute(sql`
+    INSERT INTO files (id, company_id, uploaded_by, sealed_name, mime, storage_key, unattached_since)
+    VALUES (${file.id}, ${uploader.companyId}, ${uploader.id}, ${context.keys.sealValue(file.name)},
+      ${file.mime}, ${storageKey}, ${context.clock.now()})`);
+  const { sizeBytes, cipherParameters } = await writeFileContent(context, storageKey, content);
+  await context.db.execute(sql`
+    UPDATE files SET size_bytes = ${sizeBytes}, cipher_parameters = ${cipherParameters}
+    WHERE id = ${file.id}`);
+  return { ...file, sizeBytes };
+}
+
+async function writeFileContent(context, storageKey, content) {
   const { cipher, getParameters } = context.keys.createCipher();
   let sizeBytes = 0;
 
@@ -37,19 +55,7 @@ export async function storeFile(context, uploader, { name, mime, content }) {
     yield cipher.final();
   }
   await context.fileStore.writeFile(storageKey, encryptContent()).catch(throwStorageError);
-
-  const file = {
-    id: randomUUID(),
-    name: sanitizeFileName(name ?? ''),
-    mime: MIME_PATTERN.test(mime) ? mime.toLowerCase() : 'application/octet-stream',
-    sizeBytes,
-  };
-  await context.db.execute(sql`
-    INSERT INTO files (id, company_id, uploaded_by, sealed_name, mime, size_bytes, storage_key,
-      cipher_parameters, unattached_since)
-    VALUES (${file.id}, ${uploader.companyId}, ${uploader.id}, ${context.keys.sealValue(file.name)},
-      ${file.mime}, ${sizeBytes}, ${storageKey}, ${getParameters()}, ${context.clock.now()})`);
-  return file;
+  return { sizeBytes, cipherParameters: getParameters() };
 }
 
 /** Resolves to a stream of the decrypted bytes of `fileRow`. */

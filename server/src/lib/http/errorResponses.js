@@ -12,7 +12,15 @@ export function reportError(log, error) {
 export function sendErrorResponse(error, request, reply) {
   const apiError = reportError(request.log, error);
   reply.removeHeader('content-disposition');
+  discardRequestBody(request, reply);
   return reply.code(apiError.status).type('application/json').send(apiError.toJSON());
+}
+
+// Many clients read the response only after writing the whole body, so they would miss it if the
+// server stopped reading or closed the connection.
+function discardRequestBody(request, reply) {
+  request.raw.unpipe().resume();
+  reply.removeHeader('connection');
 }
 
 function toApiError(error) {

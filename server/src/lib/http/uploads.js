@@ -11,7 +11,10 @@ export async function readUpload(request, { maxBytes, tooLargeMessage }) {
 
   async function* readContent() {
     try {
-      yield* part.file;
+      for await (const chunk of part.file) {
+        if (part.file.truncated) break;
+        yield chunk;
+      }
     } catch {
       throw createInvalidError('The upload was interrupted');
     }

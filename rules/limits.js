@@ -39,6 +39,7 @@ export const MIN_SEARCH_QUERY_LENGTH = 2;
 export const MAX_SEARCH_QUERY_LENGTH = 250;
 
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+export const DATABASE_QUERY_TIMEOUT_MS = 30 * SECOND_MS;
 export const MAX_REQUEST_BYTES = 2 * MEGABYTE;
 export const MAX_SOCKET_FRAME_BYTES = 128 * 1024;
 export const MAX_JSON_DEPTH = 10;

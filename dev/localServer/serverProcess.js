@@ -9,7 +9,7 @@ const SERVER_ENTRY_PATH = fileURLToPath(new URL('../../server/src/main.js', impo
 
 /**
  * Runs what `npm start` runs, as a child process with the settings in `env`.
- * Resolves to `{url, pid, exitCode, stop(signal)}` once it has started.
+ * Resolves to `{url, smtpPort, pid, exitCode, stop(signal)}` once it has started.
  */
 export async function startServerProcess(env, onLogEntry = () => {}) {
   const child = spawn(process.execPath, [SERVER_ENTRY_PATH], {
@@ -19,11 +19,11 @@ export async function startServerProcess(env, onLogEntry = () => {}) {
   const errorOutput = text(child.stderr);
   const exitCode = once(child, 'exit').then(([code]) => code);
 
-  const url = await new Promise((resolve, reject) => {
+  const { url, smtpPort } = await new Promise((resolve, reject) => {
     exitCode.then(async () => reject(new StartupError((await errorOutput).trim())));
     createInterface({ input: child.stdout }).on('line', (line) => {
       const entry = JSON.parse(line);
-      if (entry.msg === 'server started') resolve(entry.url);
+      if (entry.msg === 'server started') resolve(entry);
       onLogEntry(entry);
     });
   });
@@ -33,5 +33,5 @@ export async function startServerProcess(env, onLogEntry = () => {}) {
     return exitCode;
   }
 
-  return { url, pid: child.pid, exitCode, stop };
+  return { url, smtpPort, pid: child.pid, exitCode, stop };
 }

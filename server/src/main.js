@@ -32,7 +32,7 @@ async function startServer(settings) {
     settings.inboundSmtpPort === null
       ? null
       : await startSmtpListener({ settings, log, receiver: createMailReceiver(server.context) });
-  await server.startJobs();
+  server.startJobs();
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: log }, async ({ err }) => {
     if (err) log.error({ err }, 'shutting down after an uncaught error');

@@ -1,4 +1,4 @@
-import { definePeriodicJob } from '../lib/jobs.js';
+import { definePeriodicJob, deleteFailedJobs } from '../lib/jobs.js';
 import { deleteUnattachedFiles } from './files/cleanup.js';
 import { deleteExpiredLockouts } from './lockouts.js';
 import { deleteExpiredSessions } from './sessions.js';
@@ -8,5 +8,6 @@ export const cleanupJob = definePeriodicJob('cleanup', async (context) => {
   await deleteExpiredSessions(context);
   await deleteExpiredLockouts(context);
   await deleteExpiredUnlockGrants(context);
+  await deleteFailedJobs(context);
   await deleteUnattachedFiles(context);
 });

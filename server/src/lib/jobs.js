@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@intray/rules/limits.js';
-import { Logger, run, runMigrations, runOnce } from 'graphile-worker';
+import { Logger, runMigrations, runOnce } from 'graphile-worker';
 import sql from 'sql-template-tag';
+import { runWorkersUntilAborted } from './jobWorkers.js';
 
 // A job is `{name, run(context, id), findDueIds(context), isSlow}`.
 //
@@ -29,12 +30,19 @@ export async function enqueueJobs(context, jobName, ids, runAt = context.clock.n
     FROM unnest(${ids}::text[]) AS id`);
 }
 
+/** The queue keeps a job for ever once it has failed, or was replaced while a dead process held it. */
+export const deleteFailedJobs = (context) =>
+  context.db.execute(sql`
+    SELECT graphile_worker.complete_jobs(ARRAY(
+      SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts))`);
+
 export const migrateJobQueue = ({ database, log }) =>
   runMigrations({ pgPool: database.pool, logger: createQueueLogger(log) });
 
 export function createJobRunner(context, jobs) {
   const pool = context.database.createPool(QUEUE_POOL_SIZE);
-  let runners = [];
+  const shutdown = new AbortController();
+  let workerTasks = [];
   let sweepTimer;
   let runningSweep;
 
@@ -49,12 +57,10 @@ export function createJobRunner(context, jobs) {
   });
 
   return {
-    async start() {
+    start() {
       const jobGroups = [jobs.filter((job) => !job.isSlow), jobs.filter((job) => job.isSlow)];
-      runners = await Promise.all(
-        jobGroups
-          .filter((group) => group.length > 0)
-          .map((group) => run(createRunnerOptions(group))),
+      workerTasks = jobGroups.map((group) =>
+        runWorkersUntilAborted(context.log, createRunnerOptions(group), shutdown.signal),
       );
       runningSweep = enqueueDueJobs(context, jobs);
       sweepTimer = setInterval(() => {
@@ -70,7 +76,8 @@ export function createJobRunner(context, jobs) {
 
     async stop() {
       clearInterval(sweepTimer);
-      await Promise.all([runningSweep, ...runners.map((runner) => runner.stop())]);
+      shutdown.abort();
+      await Promise.all([runningSweep, ...workerTasks]);
       await pool.end();
     },
   };

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import pg from 'pg';
 import sql from 'sql-template-tag';
 import { StartupError } from './errors.js';
 import { migrateJobQueue } from './jobs.js';
@@ -9,7 +10,9 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.me
 
 /** Migrates the database, then checks that its data was sealed with `keys`. */
 export async function prepareDatabase({ database, keys, log }) {
-  const client = await database.pool.connect().catch((error) => {
+  // A migration may take long, or wait for that of another process.
+  const client = new pg.Client({ ...database.config, query_timeout: 0, statement_timeout: 0 });
+  await client.connect().catch((error) => {
     throw new StartupError(`DATABASE_URL: cannot connect (${error.message || error.code})`);
   });
   try {
@@ -23,7 +26,7 @@ export async function prepareDatabase({ database, keys, log }) {
       log: (message) => log.debug(message),
     });
   } finally {
-    client.release();
+    await client.end();
   }
   await migrateJobQueue({ database, log });
   await verifyKeys(createQueryRunner(database.pool), keys);

@@ -59,9 +59,11 @@ test('HTML that is nested too deeply arrives as text', async () => {
   assert.match(mail.body, /Ten bags$/);
 });
 
-test('HTML on which the sanitizer fails arrives as text, with its original', async () => {
+test('HTML that exhausts the worker’s heap arrives as text, with its original', async () => {
+  // An HTML parser reopens every unclosed <b> in each later paragraph.
+  const boldTags = Array.from({ length: 150 }, (_, index) => `<b id="b${index}">`).join('');
   const mail = await receiveComposed({
-    html: `<style>${'@media a{'.repeat(10_000)}</style>Ten bags`,
+    html: `<p>${boldTags}</p>${'<p>Ten bags</p>'.repeat(5000)}`,
   });
   assert.match(mail.body, /Ten bags$/);
   assert.deepEqual([mail.html, listFileNames(mail)], [null, [ORIGINAL_NAME]]);

@@ -1,10 +1,9 @@
 import { sharedAddressSchema } from '@intray/rules/incomingMail/schemas.js';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useAction } from '../../hooks/useAction';
 import { useAppForm, usePendingInput } from '../../hooks/useAppForm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { showToast } from '../../services/toasts';
-import { requestConfirmation } from '../../store/overlayStore';
 import { useCompany } from '../../store/sessionStore';
 import {
   createSharedAddress,
@@ -36,17 +35,18 @@ const SharedAddressSheet = ({ sharedAddress, onClose }) => {
     showToast(`${fields.address} saved`);
   }
 
-  const [confirmDeletion, isDeleting] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmDeletion, isDeleting] = useConfirmedAction(
+    {
       title: 'Delete this address?',
-      message: `New mail to ${sharedAddress.address} will be refused. Mail already received stays.`,
+      message: 'New mail to it will be refused. Mail already received stays.',
       confirmLabel: 'Delete',
-    });
-    if (!isConfirmed) return;
-    await deleteSharedAddress(sharedAddress.id);
-    showToast(`${sharedAddress.address} deleted`);
-    onClose();
-  });
+    },
+    async () => {
+      await deleteSharedAddress(sharedAddress.id);
+      showToast(`${sharedAddress.address} deleted`);
+      onClose();
+    },
+  );
 
   return (
     <FormSheet

@@ -1,12 +1,10 @@
 import { HTML_ATTRIBUTES } from '@intray/rules/incomingMail/htmlAttributes.js';
+import { FROM_HEADER_PATTERN, SEPARATOR_PATTERN } from '@intray/rules/mail/quoting.js';
+import { FORWARD_PATTERN } from '@intray/rules/mail/replies.js';
 
 // Gmail, Thunderbird, Yahoo and Proton wrap the history and its "X wrote:" line.
 const QUOTE_CLASS_PATTERN = /\b(gmail_attr|moz-cite-prefix|yahoo_quoted|protonmail_quote)\b/;
 const SIGNATURE_CLASS_PATTERN = /\b(gmail_signature|moz-signature)/;
-// Outlook, Naver and Daum start the history with a separator, and it runs to the end.
-const SEPARATOR_PATTERN = /^-{2,} ?(original message|원본 ?(메일|메시지)|元のメッセージ) ?-{2,}/i;
-const FROM_HEADER_PATTERN = /^(from|보낸 ?사람|差出人|发件人|von|de) ?[:：]/i;
-const FORWARD_PATTERN = /^\[?(fwd?|전달|転送|转发|wg|tr) ?[:：\]]/i;
 
 /**
  * Marks the history at the end of a reply. A forwarded message, a quote that is answered below
@@ -44,6 +42,7 @@ function isQuote(node) {
   return node.getAttribute('type') === 'cite' || node.className.includes('_quote');
 }
 
+// Outlook, Naver and Daum start the history with a separator, and it runs to the end.
 function findSeparator(node) {
   const text = node.textContent.trim();
   if (SEPARATOR_PATTERN.test(text)) return node;

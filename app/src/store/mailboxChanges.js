@@ -55,8 +55,7 @@ export function moveRows(rows, folder) {
   const moveId = randomUUID();
   const revertMove = applyMove(rows, folder);
   queueMove({ ...createSelection(rows), folder, moveId });
-  // The device's synced copy of a trashed draft would keep it listed in Drafts.
-  if (rows[0].folder === 'drafts') rows.forEach(({ id }) => mailDrafts.discardDraft(id));
+  rows.forEach(discardSyncedDraftCopy);
   return function undoMove() {
     revertMove();
     const destinations = DEFAULT_FOLDER_IDS.includes(folder) ? DEFAULT_FOLDER_IDS : [folder];
@@ -80,6 +79,11 @@ export function deleteTrashedRows(rows) {
 export function discardDraftRows(rows) {
   applyRemoval(rows);
   rows.forEach(({ id }) => deleteMailDraft(id));
+}
+
+// The device's copy of a trashed draft would keep it listed in Drafts.
+function discardSyncedDraftCopy({ id }) {
+  if (mailDrafts.getDraft(id)?.isSynced) mailDrafts.discardDraft(id);
 }
 
 const createSelection = (rows, folder = rows[0].folder) => ({

@@ -1,6 +1,7 @@
 import { isUnsentFolder } from '@intray/rules/mail/folders.js';
 import { mailboxApi } from '../api/mailbox';
 import { flushSendQueue } from '../services/sendQueue';
+import { connectionEvents } from './connectionStore';
 import { createCachedStore } from './createCachedStore';
 import { createListStore } from './createListStore';
 import { createStoreGroup } from './createStoreGroup';
@@ -27,6 +28,12 @@ export const mailFolderStore = createCachedStore({
   name: 'mailFolders',
   load: async () => (await mailboxApi.listFolders()).items,
   refreshOn: ['mail.changed'],
+});
+
+// Prefetched, so that the Inbox shows at once, and offline, even if it has not been opened.
+connectionEvents.addListener('catchUp', () => {
+  mailListStore.refresh({ folder: 'inbox' });
+  mailFolderStore.refresh();
 });
 
 export const mailboxStoreGroup = createStoreGroup([

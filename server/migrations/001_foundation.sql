@@ -39,6 +39,7 @@ CREATE TABLE members (
   user_id text NOT NULL,
   name text NOT NULL,
   unit_id uuid,
+  unit_changed_at timestamptz(3),
   title text NOT NULL DEFAULT '',
   phone text NOT NULL DEFAULT '',
   email text NOT NULL UNIQUE DEFERRABLE,

@@ -56,6 +56,14 @@ test('nobody is missing before they joined the company', async () => {
   assert.equal(await getStatus(await company.addMember('New', { unitId: sales.id })), 'notDue');
 });
 
+test('nobody is missing before they moved into the unit', async () => {
+  const { company, sales, getStatus, setLocalTime } = await createSalesTeam(server);
+  const member = await company.addMember('Moved');
+  await setLocalTime(TUESDAY, '09:00');
+  await company.admin.patch(`/org/members/${member.id}`, { unitId: sales.id });
+  assert.equal(await getStatus(member), 'notDue');
+});
+
 test('widening a duty after its deadline makes nobody missing that day', async () => {
   const { form, busan, mina, changeForm, getStatus, setLocalTime } = await createSalesTeam(server);
   await changeForm({ duty: { ...form.duty, unitIds: [busan.id] } });

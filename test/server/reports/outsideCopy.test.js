@@ -76,6 +76,12 @@ test('withdrawing cancels a copy that has not left', async () => {
   assert.deepEqual(await collectOutsideMails(report), []);
 });
 
+test('withdrawing stops a copy that still waits for the relay', async () => {
+  const report = await fileWithCopy();
+  await mina.post(`/reports/${report.id}/withdraw`);
+  assert.deepEqual(await collectOutsideMails(report), []);
+});
+
 test('after an edit, only the new version leaves', async () => {
   const report = await fileWithCopy(scheduleInOneHour());
   await reviseReport(mina, report, { externalEmails: report.externalEmails });

@@ -35,7 +35,9 @@ export async function saveMemberChanges(tx, admin, changes) {
   await tx.db.execute(sql`
     UPDATE members m SET user_id = input."userId", name = input.name, unit_id = input."unitId",
       title = input.title, phone = input.phone, email = input.email,
-      recovery_email = input."recoveryEmail", role = input.role, active = input.active
+      recovery_email = input."recoveryEmail", role = input.role, active = input.active,
+      unit_changed_at = CASE WHEN m.unit_id IS DISTINCT FROM input."unitId" THEN ${tx.clock.now()}
+        ELSE m.unit_changed_at END
     FROM json_to_recordset(${JSON.stringify(members)}) AS input (${INPUT_COLUMNS})
     WHERE m.id = input.id`);
   await recordAuditEntries(tx, admin, changes.flatMap(describeMemberChange));

@@ -16,7 +16,7 @@ export async function recordAttempt(tx, attempt, relayResult) {
   const leasedDeliveries = await tx.db.queryRows(sql`
     SELECT ${DELIVERY_COLUMNS} FROM mail_deliveries d
     WHERE d.id = ANY (${attempt.deliveries.map((delivery) => delivery.id)})
-      AND d.state = 'waiting' AND d.next_attempt_at = ${attempt.leaseEnd}
+      AND d.state IN ('waiting', 'recalled') AND d.next_attempt_at = ${attempt.leaseEnd}
     ORDER BY d.position`);
   if (leasedDeliveries.length === 0) return;
 
@@ -24,6 +24,8 @@ export async function recordAttempt(tx, attempt, relayResult) {
   const newlyDelayed = [];
   for (const delivery of leasedDeliveries) {
     const refusal = findRefusal(relayResult, delivery.address);
+    // A recall during the attempt holds only if the relay did not take the mail.
+    if (refusal && delivery.state === 'recalled') continue;
     const waitedMs = tx.clock.now() - delivery.stateChangedAt;
     if (!refusal) {
       await markHandedOver(tx, mail, delivery);

@@ -1,4 +1,5 @@
 import { isPending, isReleased } from '@intray/rules/mail/states.js';
+import sql from 'sql-template-tag';
 import { listReaderIds } from '../../../common/access.js';
 import { withdrawApprovalRequest } from '../approval/requests.js';
 import { writeSenderEntry } from '../mailbox/entries.js';
@@ -18,15 +19,21 @@ export async function cancelMail(tx, sender, mailId, { version }) {
   return getMail(tx, sender, mailId);
 }
 
-/** Moves an outdated generated mail to Trash. Returns false if it has already left. */
+/** Stops an outdated generated mail as far as it has not left. */
 export async function cancelGeneratedMail(tx, mailId) {
   const mail = await lockMailRow(tx, mailId);
-  if (isReleased(mail)) return false;
+  if (isReleased(mail)) return recallWaitingDeliveries(tx, mail);
   if (isPending(mail)) await cancelPendingMail(tx, mail);
   const isInMailbox = (await listReaderIds(tx, mailId)).includes(mail.senderId);
   if (isInMailbox) await writeSenderEntry(tx, mail, 'trash');
   await publishMailChange(tx, mail);
-  return true;
+}
+
+async function recallWaitingDeliveries(tx, mail) {
+  await tx.db.execute(sql`
+    UPDATE mail_deliveries SET state = 'recalled', reason = NULL, state_changed_at = ${tx.clock.now()}
+    WHERE mail_id = ${mail.id} AND state = 'waiting'`);
+  await publishMailChange(tx, mail);
 }
 
 async function cancelPendingMail(tx, mail) {

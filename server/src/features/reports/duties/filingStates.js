@@ -33,7 +33,7 @@ export async function loadDutyDay(context, companyId, requestedDate) {
  */
 export async function listFilingStates(context, day, { unitIds = [], memberIds = [] }) {
   const members = await context.db.queryRows(sql`
-    SELECT m.id, m.unit_id, m.created_at AS joined_at,
+    SELECT m.id, m.unit_id, coalesce(m.unit_changed_at, m.created_at) AS joined_at,
       EXISTS (SELECT FROM away_periods a
         WHERE a.member_id = m.id AND a.last_date >= ${day.date} AND a.first_date <= ${day.date}
       ) AS is_away,

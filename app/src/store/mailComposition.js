@@ -4,7 +4,7 @@ import {
   createNewMailValues,
   createResponseValues,
 } from '../utils/mailFormValues';
-import { fetchServerCopy, mailDrafts } from './mailDrafts';
+import { mailDrafts } from './mailDrafts';
 import { mailStore, signatureStore } from './mailStore';
 import { getAccount } from './sessionStore';
 
@@ -30,7 +30,7 @@ async function loadDraft(id) {
 
 async function loadServerCopy(id) {
   try {
-    return await fetchServerCopy(id);
+    return await mailDrafts.fetchServerCopy(id);
   } catch (error) {
     if (isRetryableError(error) && mailDrafts.getDraft(id)) return undefined;
     throw error;

@@ -1,14 +1,10 @@
 import { UNDO_SEND_SECONDS } from '@intray/rules/mail/limits.js';
-import { isEditable } from '@intray/rules/mail/states.js';
-import { randomUUID } from 'expo-crypto';
 import { mailApi } from '../api/mail';
 import { defineDraftKind } from '../services/drafts/draftKinds';
-import { listDrafts } from '../services/drafts/draftStore';
 import { defineQueuedAction } from '../services/sendQueue';
 import { uploadAttachments } from '../services/uploads';
 import { ignoreNotFound } from '../utils/errors';
 import { joinQuotedText } from '../utils/mailFormValues';
-import { assertOnline, connectionEvents } from './connectionStore';
 
 export const mailDrafts = defineDraftKind({
   kind: 'mail',
@@ -16,16 +12,11 @@ export const mailDrafts = defineDraftKind({
   getTitle: ({ subject }) => subject || '(no subject)',
   secretFields: ['password'],
   saveRemote: async (draft) => mailApi.saveDraft(draft.id, await createRequestBody(draft)),
+  loadRemote: mailApi.getMail,
 });
 
 const queueDraftDeletion = defineQueuedAction('mail.deleteDraft', {
   send: ({ id }) => mailApi.deleteDraft(id).catch(ignoreNotFound),
-});
-
-connectionEvents.addListener('catchUp', () => {
-  const syncedDrafts = listDrafts().filter((draft) => draft.kind === 'mail' && draft.isSynced);
-  // A check that fails is repeated at the next reconnect.
-  syncedDrafts.forEach(({ id }) => fetchServerCopy(id).catch(() => {}));
 });
 
 export async function submitMailDraft(draft, password) {
@@ -43,27 +34,9 @@ export async function deleteMailDraft(id) {
   await queueDraftDeletion({ id });
 }
 
-/** Moves `values` to a draft with a new id, which it returns. The server's copy stays as it is. */
-export function forkMailDraft(id, values) {
-  const newId = randomUUID();
-  mailDrafts.saveDraft(newId, { ...values, hasPassword: values.isSecureReply });
-  mailDrafts.removeDraft(id);
-  return newId;
-}
-
-/**
- * Resolves to the server's mail `id`, or to undefined if there is none. A copy on the device that
- * has no changes of its own is dropped if the mail was since edited, sent or deleted elsewhere.
- */
-export async function fetchServerCopy(id) {
-  assertOnline();
-  const draft = mailDrafts.getDraft(id);
-  const mail = await mailApi.getMail(id).catch(ignoreNotFound);
-  const isUnchanged = draft?.isSynced && mailDrafts.getDraft(id) === draft;
-  const isCurrent = mail && isEditable(mail) && mail.version === draft?.version;
-  if (isUnchanged && !isCurrent) await mailDrafts.discardDraft(id);
-  return mail;
-}
+/** The password that the server holds for the old draft does not carry over to the fork. */
+export const forkMailDraft = (id, values) =>
+  mailDrafts.forkDraft(id, { ...values, hasPassword: values.isSecureReply });
 
 async function createRequestBody({ values, version, editorId, updatedAt }) {
   const { attachments, quotedText, hasPassword, isSecureReply, ...fields } = values;

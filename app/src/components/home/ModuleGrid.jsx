@@ -7,6 +7,7 @@ import CountBadge from '../common/CountBadge';
 import IconTile from '../common/IconTile';
 import Touchable from '../common/Touchable';
 
+// Each column is reversed so that name and count come in the order of the accessible name.
 const ModuleGrid = ({ summary }) => (
   <Card isPadded={false} className="flex-row flex-wrap py-2">
     {MODULE_SHORTCUTS.map(({ label, icon, tone, screen, countKey }) => (
@@ -14,15 +15,15 @@ const ModuleGrid = ({ summary }) => (
         key={screen}
         aria-label={summary[countKey] > 0 ? `${label}, ${summary[countKey]} waiting` : label}
         onPress={() => openTabScreen(screen)}
-        className="w-1/4 items-center gap-1.5 py-3"
+        className="w-1/4 flex-col-reverse items-center gap-1.5 py-3"
       >
+        <AppText variant="meta" tone="label" className="text-center">
+          {label}
+        </AppText>
         <View>
           <IconTile icon={icon} tone={tone} size="medium" />
           <CountBadge count={summary[countKey]} className="absolute -right-2 -top-1" />
         </View>
-        <AppText variant="meta" tone="label" className="text-center">
-          {label}
-        </AppText>
       </Touchable>
     ))}
   </Card>

@@ -27,7 +27,7 @@ const QuotedTextField = ({ form }) => {
         icon="format-quote-close"
         tone="secondary"
         title="Earlier mail included"
-        subtitle={createExcerpt(quotedText.replace(/^>+/gm, ''), 120)}
+        subtitle={createExcerpt(quotedText.replace(/^>+|^-{5}.*/gm, ''), 80)}
         accessory={<MenuButton variant="plain" label="Change the earlier mail" actions={actions} />}
       />
     </RowGroup>

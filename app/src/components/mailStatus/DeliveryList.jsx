@@ -63,7 +63,7 @@ const DeliveryRow = ({ mail, delivery }) => {
         <AppText variant="strong">{name}</AppText>
         <AppText variant="meta" tone={tone}>
           {DELIVERY_STATE_LABELS[state]}
-          {readAt ? ` · ${formatInstant(readAt)}` : ''}
+          {readAt && !mail.secure ? ` · ${formatInstant(readAt)}` : ''}
         </AppText>
         {reason ? (
           <AppText variant="meta" selectable>

@@ -8,6 +8,7 @@ import RecipientField from '../../components/fields/RecipientField';
 import SelectField from '../../components/fields/SelectField';
 import SwitchField from '../../components/fields/SwitchField';
 import TextField from '../../components/fields/TextField';
+import { WEEKDAY_OPTIONS } from '../../constants/weekdays';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useCachedData } from '../../hooks/useCachedData';
 import { showToast } from '../../services/toasts';
@@ -15,9 +16,6 @@ import { timeZoneStore, updateCompany } from '../../store/adminStore';
 import { useCompany } from '../../store/sessionStore';
 import { pickChangedValues } from '../../utils/changedValues';
 import { formatTimeZone } from '../../utils/format';
-
-const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const WEEKDAY_OPTIONS = WEEKDAY_LABELS.map((label, index) => ({ value: index + 1, label }));
 
 const CompanySettingsScreen = () => {
   const [initialSettings] = useState(useCompany());

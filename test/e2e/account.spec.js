@@ -16,10 +16,11 @@ test('the session survives a restart of the app', async ({ company, openApp }) =
   await expect(getText(page, 'Mina Seo')).toBeVisible();
 });
 
-test('an expired session returns to Sign-in', async ({ server, company, openApp }) => {
+test('an expired session returns to Sign-in', async ({ server, company, openApp, appUrl }) => {
   const page = await openApp(company.admin);
+  await page.goto('about:blank');
   server.clock.setTime(Date.now() + 13 * HOUR_MS);
-  await page.reload();
+  await page.goto(appUrl);
   await expect(getText(page, 'You were signed out')).toBeVisible();
 });
 

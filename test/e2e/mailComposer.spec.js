@@ -1,0 +1,141 @@
+import { MEGABYTE, MINUTE_MS } from '@intray/rules/limits.js';
+import { createMailFixture, listMail } from '../support/mail.js';
+import {
+  attachFile,
+  expectAccessible,
+  getButton,
+  getInput,
+  getText,
+  setOffline,
+  signIn,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import { composeMail, sendMailAndSkipUndo } from './support/mailActions.js';
+
+const CONTENT = { subject: 'Price list', body: '10*20*30 <b>bags</b>\n견적 확인' };
+const FILE = { name: '견적서.txt', mimeType: 'text/plain', buffer: Buffer.from('ten bags') };
+
+test('Acceptance check 11: Attachment size', async ({ server, openApp }) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  await attachFile(page, { ...FILE, name: 'video.bin', buffer: Buffer.alloc(30 * MEGABYTE) });
+  await expect(
+    getText(page, 'video.bin is too large. Each file can be at most 25 MB.'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Remove video.bin')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('Undo brings the mail back with its file, and nobody gets it', async ({ server, openApp }) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  await attachFile(page, FILE);
+  await expect(getButton(page, `Remove ${FILE.name}`)).toBeVisible();
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Undo').click();
+  await expect(getInput(page, 'Message')).toHaveValue(CONTENT.body);
+  await expect(getButton(page, `Remove ${FILE.name}`)).toBeVisible();
+  await server.advanceTime(MINUTE_MS);
+  expect(await listMail(recipient)).toEqual([]);
+});
+
+test('a mail written offline survives a restart and goes with one tap', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await setOffline(page, true);
+  await composeMail(page, { ...CONTENT, to: recipient.email });
+  await attachFile(page, FILE);
+  await expect(getText(page, 'Uploads when you are online')).toBeVisible();
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Open')).toBeVisible();
+
+  await setOffline(page, false);
+  await page.reload();
+  await getButton(page, 'Send now').click();
+  await expect(getText(page, 'Mail is on its way')).toBeVisible();
+  await server.advanceTime(MINUTE_MS);
+  await expect
+    .poll(() => listMail(recipient))
+    .toMatchObject([{ subject: CONTENT.subject, hasAttachments: true }]);
+});
+
+test('a send whose response was lost is delivered once', async ({ server, openApp }) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route(`${server.url}/mail`, dropResponse, { times: 1 });
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, 'Send now')).toBeVisible();
+  await server.advanceTime(MINUTE_MS);
+  await expect.poll(() => listMail(recipient)).toHaveLength(1);
+
+  await getButton(page, 'Send now').click();
+  await expect(getText(page, 'Mail sent')).toBeVisible();
+  expect(await listMail(recipient, 'inbox', 'threads=false')).toHaveLength(1);
+});
+
+test('a mail refused with a 401 is still there after the next sign-in', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  const removeSession = (route) =>
+    route.continue({ headers: { 'content-type': 'application/json' } });
+  await page.route(`${server.url}/mail`, removeSession, { times: 1 });
+  await getButton(page, 'Send').click();
+  await signIn(page, sender);
+  await getButton(page, 'Send now').click();
+  await expect(getText(page, 'Mail is on its way')).toBeVisible();
+});
+
+test('a half-typed address stops the send instead of being dropped', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  await getInput(page, 'To').fill('sam@cafe.example, lee.cafe.example');
+  await getButton(page, 'Send').click();
+  await expect(getText(page, '“lee.cafe.example” is not a mail address')).toBeVisible();
+  expect(await listMail(sender, 'scheduled')).toEqual([]);
+});
+
+test('with outside mail switched off, an outside Bcc is refused at compose', async ({
+  server,
+  openApp,
+}) => {
+  const { company, sender, recipient, outsider } = await createMailFixture(server);
+  await company.admin.patch('/company', { externalMailAllowed: false });
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  await getButton(page, 'Cc, Bcc').click();
+  await getInput(page, 'Bcc').fill(`${outsider},`);
+  await expect(getText(page, 'Outside mail is switched off')).toBeVisible();
+  await getButton(page, 'Send').click();
+  await expect(getText(page, 'does not allow mail to outside addresses')).toBeVisible();
+});
+
+test("a draft changed on another device keeps this device's text", async ({ server, openApp }) => {
+  const { sender, recipient, saveDraft, reloadMail } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name, body: 'First text' });
+  await expect.poll(() => listMail(sender, 'drafts')).toMatchObject([{ preview: 'First text' }]);
+  const { id, version } = await reloadMail((await listMail(sender, 'drafts'))[0]);
+  await saveDraft(id, { version, body: 'Tablet text' });
+
+  await getInput(page, 'Message').fill('Phone text');
+  await getButton(page, 'Keep as new').click();
+  await expect(getButton(page, 'Keep as new')).toHaveCount(0);
+  await sendMailAndSkipUndo(page, server);
+  await expect.poll(() => listMail(recipient)).toMatchObject([{ preview: 'Phone text' }]);
+  expect(await listMail(sender, 'drafts')).toMatchObject([{ preview: 'Tablet text' }]);
+});

@@ -1,0 +1,69 @@
+import { drawShelfPhoto } from '../../dev/sampleCompany/reports/shelfPhoto.js';
+import {
+  createMailFixture,
+  listRelayedMessages,
+  parseLastRelayedMessage,
+} from '../support/mail.js';
+import { addRecipient, attachFile, getButton, getInput, getText } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+import {
+  composeMail,
+  createTextFile,
+  openNotification,
+  sendMailAndSkipUndo,
+} from './support/mailActions.js';
+
+test('an employee files a report and sends a mail, and a colleague reads both', async ({
+  server,
+  openApp,
+}) => {
+  const { sender, recipient, outsider } = await createMailFixture(server);
+  const [page, colleaguePage] = await Promise.all([openApp(sender), openApp(recipient)]);
+
+  await test.step('file a daily report with a photo', async () => {
+    await getButton(page, 'Write').click();
+    await getButton(page, 'Daily report').click();
+    await getInput(page, 'Title').fill('Store visits');
+    await getInput(page, 'Body').fill('Visited three cafés');
+    await addRecipient(page, 'Readers', recipient.name);
+    await attachFile(
+      page,
+      { name: 'shelf.png', mimeType: 'image/png', buffer: drawShelfPhoto() },
+      'Album',
+    );
+    await expect(getButton(page, 'Remove shelf.png')).toBeVisible();
+    await getButton(page, 'File report').click();
+  });
+
+  await test.step('the colleague opens the report and its photo', async () => {
+    await openNotification(colleaguePage, 'Store visits');
+    await expect(getText(colleaguePage, 'Visited three cafés')).toBeVisible();
+    await getButton(colleaguePage, 'Open photo').click();
+    await expect(colleaguePage.getByRole('img', { name: 'shelf.png' })).toBeAttached();
+    await getButton(colleaguePage, 'Close preview').click();
+    await getButton(colleaguePage, 'Back').click();
+  });
+
+  await test.step('send a mail with a file to the colleague and an outside address', async () => {
+    await composeMail(page, {
+      to: `${recipient.email}; ${outsider}`,
+      subject: '견적서',
+      body: 'See the file',
+    });
+    await attachFile(page, createTextFile('quote.txt', 'Ten bags'));
+    await expect(getButton(page, 'Remove quote.txt')).toBeVisible();
+    await sendMailAndSkipUndo(page, server);
+  });
+
+  await test.step('the colleague opens the mail and its file', async () => {
+    await openNotification(colleaguePage, '견적서');
+    await getButton(colleaguePage, /^quote\.txt/).click();
+    await expect(getText(colleaguePage, 'Ten bags')).toBeVisible();
+  });
+
+  await expect.poll(() => listRelayedMessages(server, outsider)).toHaveLength(1);
+  expect(await parseLastRelayedMessage(server, outsider)).toMatchObject({
+    subject: '견적서',
+    attachments: [{ filename: 'quote.txt' }],
+  });
+});

@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MAX_FILE_BYTES, MEGABYTE } from '@intray/rules/limits.js';
+import {
+  MAX_FILE_BYTES,
+  MAX_PENDING_SOCKET_BYTES,
+  MAX_SOCKET_FRAME_BYTES,
+  MEGABYTE,
+} from '@intray/rules/limits.js';
+import sql from 'sql-template-tag';
+import { runTransaction } from '../../../server/src/lib/transactions.js';
 import { buildRawMessage, createInbox } from '../../support/incomingMail.js';
 import { startTestServer } from '../../support/testServer.js';
+import { openTestSocket } from '../../support/testSocket.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { buildUploadRequest, sendRawRequest, sendUnfinishedMessage } from './rawClients.js';
 import { countStoredFiles } from './storedFiles.js';
@@ -28,6 +36,20 @@ test('uploads and messages that never finish do not stall other clients', async 
   }
   await waitUntil(async () => (await countStoredFiles(server)) === 2 * STALLED_CLIENT_COUNT);
   assert.match((await receiveRaw(buildRawMessage('Ten bags'))).body, /Ten bags/);
+});
+
+test('a socket that sends faster than the database works is closed', async () => {
+  const room = await member.post('/rooms', { name: 'Sales' });
+  const { socket, closeCode } = await openTestSocket(server, member);
+  const frame = JSON.stringify({ type: 'message.send', data: { roomId: room.id, text: 'Hello' } });
+  await runTransaction(server.context, async (tx) => {
+    await tx.db.execute(sql`SELECT FROM rooms WHERE id = ${room.id} FOR UPDATE`);
+    for (let bytes = 0; bytes <= MAX_PENDING_SOCKET_BYTES; bytes += MAX_SOCKET_FRAME_BYTES) {
+      socket.send(frame.padEnd(MAX_SOCKET_FRAME_BYTES));
+    }
+    await waitUntil(() => socket.readyState === socket.CLOSED);
+  });
+  assert.equal(await closeCode, 1008);
 });
 
 test('an oversize upload is refused before its end', async (t) => {

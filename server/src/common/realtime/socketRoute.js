@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_PENDING_SOCKET_FRAMES } from '@intray/rules/limits.js';
+import { MAX_PENDING_SOCKET_BYTES, MAX_PENDING_SOCKET_FRAMES } from '@intray/rules/limits.js';
 import { yup } from '@intray/rules/schemas.js';
 import pLimit from 'p-limit';
 import { createInvalidError } from '../../lib/errors.js';
@@ -49,16 +49,21 @@ const getHandshakeToken = (request) =>
 async function serveConnection(context, registry, socketEvents, connection) {
   const { socket } = connection;
   const runInOrder = pLimit(1);
+  let pendingBytes = 0;
   registry.addConnection(connection);
   socket.on('pong', () => {
     connection.isAlive = true;
   });
-  socket.on('message', (message) => {
-    if (runInOrder.pendingCount >= MAX_PENDING_SOCKET_FRAMES) {
-      socket.close(POLICY_VIOLATION_CLOSE_CODE);
-    } else {
-      runInOrder(() => handleFrame(context, socketEvents, connection, message));
-    }
+  socket.on('message', async (message) => {
+    const isQueueFull =
+      runInOrder.pendingCount >= MAX_PENDING_SOCKET_FRAMES ||
+      pendingBytes >= MAX_PENDING_SOCKET_BYTES;
+    if (isQueueFull) socket.close(POLICY_VIOLATION_CLOSE_CODE);
+    // Handling a frame after a dropped one would change the order of a client's messages.
+    if (socket.readyState !== socket.OPEN) return;
+    pendingBytes += message.length;
+    await runInOrder(() => handleFrame(context, socketEvents, connection, message));
+    pendingBytes -= message.length;
   });
 
   await new Promise((resolve) => socket.once('close', resolve));

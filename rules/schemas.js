@@ -103,6 +103,14 @@ export const pageQuerySchema = yup.object({
   limit: yup.number().integer().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 
+/** `editorId` names one device's edit of a draft, and `editedAt` orders that edit's requests. */
+export const draftEditSchema = yup.object({
+  id: idSchema,
+  version: versionSchema,
+  editorId: idSchema,
+  editedAt: instantSchema.when('editorId', { is: Boolean, then: (schema) => schema.required() }),
+});
+
 export const commentSchema = yup.object({
   id: idSchema,
   text: createTextSchema(MAX_COMMENT_LENGTH, 'Write a comment'),

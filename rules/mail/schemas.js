@@ -7,6 +7,7 @@ import {
   createLineSchema,
   createSetSchema,
   createTextSchema,
+  draftEditSchema,
   idSchema,
   instantSchema,
   isUuid,
@@ -76,12 +77,9 @@ export const mailFormSchema = mailOptionsSchema.shape({
   body: createTextSchema(MAX_BODY_LENGTH).default(''),
 });
 
-/** `editorId` names one device's edit of a draft, and `editedAt` orders that edit's requests. */
 export const mailSubmitSchema = mailFormSchema.omit(['hasPassword']).shape({
-  id: idSchema,
+  ...draftEditSchema.fields,
   version: versionSchema.nullable(),
-  editorId: idSchema,
-  editedAt: instantSchema.when('editorId', { is: Boolean, then: (schema) => schema.required() }),
   attachmentIds: attachmentIdsSchema,
   replyToId: idSchema.nullable(),
   forwardOfId: idSchema.nullable(),

@@ -8,6 +8,7 @@ import {
   createSetSchema,
   createTextSchema,
   dateSchema,
+  draftEditSchema,
   idSchema,
   memberIdsSchema,
   pageQuerySchema,
@@ -40,11 +41,8 @@ export const periodSchema = yup.object({
 
 const outsideOptionsSchema = mailOptionsSchema.omit(['hasPassword']).nullable().default(null);
 
-// `id`, `version` and `editorId` are those of the draft, if there is one.
-const contentSchema = yup.object({
-  id: idSchema,
-  version: versionSchema,
-  editorId: idSchema,
+// `id` and `version` are those of the draft, if there is one.
+const contentSchema = draftEditSchema.shape({
   title: createLineSchema(MAX_TITLE_LENGTH).required('Enter a title'),
   body: createTextSchema(MAX_BODY_LENGTH).default(''),
   reportDate: dateSchema,

@@ -110,7 +110,7 @@ CREATE TABLE report_drafts (
   id uuid PRIMARY KEY,
   author_id uuid NOT NULL REFERENCES members,
   version integer NOT NULL,
-  editor_id uuid,
+  editor jsonb,
   content jsonb NOT NULL,
   updated_at timestamptz(3) NOT NULL
 );

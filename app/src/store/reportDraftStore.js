@@ -49,12 +49,13 @@ export async function discardReportDraft(id) {
   await queueDraftDeletion({ id });
 }
 
-const createRequest = async ({ id, version, editorId }, values) => ({
+const createRequest = async ({ id, version, editorId, updatedAt }, values) => ({
   ...toReportInput(values),
   attachmentIds: await uploadAttachments(values.attachments),
   id,
   version,
   editorId,
+  editedAt: updatedAt,
 });
 
 const removeFromDraftList = (id) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { startTestServer } from '../../support/testServer.js';
+import { createRandomName, startTestServer } from '../../support/testServer.js';
 import {
   createSalesTeam,
   fileOccasional,
@@ -162,8 +162,27 @@ test('a draft is hidden from its future reader', async () => {
 
 test("a save on an old version does not overwrite another device's text", async () => {
   const { id, version } = await saveDraft(mina, randomUUID());
-  await saveDraft(mina, id, { version, editorId: randomUUID() });
-  await assert.rejects(saveDraft(mina, id, { version, editorId: randomUUID() }), { status: 409 });
+  const saveOnNewDevice = () =>
+    saveDraft(mina, id, { version, editorId: randomUUID(), editedAt: server.clock.now() });
+  await saveOnNewDevice();
+  await assert.rejects(saveOnNewDevice(), { status: 409 });
+});
+
+test('a late autosave does not overwrite newer text from the same device', async () => {
+  const [id, editorId] = [randomUUID(), randomUUID()];
+  const saveEdit = (editNumber) =>
+    saveDraft(mina, id, { editorId, editedAt: new Date(editNumber), body: `Edit ${editNumber}` });
+  await saveEdit(1);
+  await saveEdit(3);
+  await assert.rejects(saveEdit(2), { status: 409 });
+  assert.equal((await mina.get(`/reports/drafts/${id}`)).body, 'Edit 3');
+});
+
+test('a retry that switches Secure on is not answered as if the copy had been secure', async () => {
+  const fields = { id: randomUUID(), externalEmails: ['buyer@cafe.example'] };
+  await fileOccasional(mina, [head], fields);
+  const mailOptions = { secure: true, password: createRandomName('pw-') };
+  await assert.rejects(fileOccasional(mina, [head], { ...fields, mailOptions }), { status: 409 });
 });
 
 test('a late save does not revive a filed draft', async () => {

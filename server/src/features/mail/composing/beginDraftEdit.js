@@ -1,7 +1,7 @@
 import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { isEditable } from '@intray/rules/mail/states.js';
 import { listReaderIds } from '../../../common/access.js';
-import { assertCurrentDraft, createDraftConflictError } from '../../../common/draftVersions.js';
+import { assertCurrentDraft, getNextEditor } from '../../../common/draftVersions.js';
 import { claimRecordId } from '../../../common/recordIds.js';
 import { createConflictError } from '../../../lib/errors.js';
 import { assertNotReleased } from '../records/conflicts.js';
@@ -46,20 +46,5 @@ function assertCanOverwrite(mail, input) {
     throw createConflictError('This mail is waiting to be sent. Cancel it before you edit it.');
   }
   // A request without a version was made before the draft existed.
-  const version = input.version ?? 0;
-  const storedDraft = { version: mail.version, editorId: mail.editor?.id ?? null };
-  assertCurrentDraft(storedDraft, { ...input, version });
-  if (version !== mail.version && isLateRequest(mail.editor, version, input.editedAt)) {
-    throw createDraftConflictError();
-  }
-}
-
-// Whether a request was overtaken by a later edit of its editor, or by someone else's change.
-const isLateRequest = (editor, version, editedAt) =>
-  new Date(editedAt) < new Date(editor.editedAt) || version < editor.baseVersion;
-
-function getNextEditor(storedMail, { editorId, editedAt }) {
-  if (!editorId) return null;
-  if (storedMail?.editor?.id === editorId) return { ...storedMail.editor, editedAt };
-  return { id: editorId, baseVersion: storedMail?.version ?? 0, editedAt };
+  assertCurrentDraft(mail, { ...input, version: input.version ?? 0 });
 }

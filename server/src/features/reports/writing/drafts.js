@@ -2,7 +2,11 @@ import { createExcerpt } from '@intray/rules/text.js';
 import sql from 'sql-template-tag';
 import { addReaders } from '../../../common/access.js';
 import { deleteScope } from '../../../common/deleteScope.js';
-import { assertCurrentDraft, createDraftConflictError } from '../../../common/draftVersions.js';
+import {
+  assertCurrentDraft,
+  createDraftConflictError,
+  getNextEditor,
+} from '../../../common/draftVersions.js';
 import { attachFiles, listAttachments } from '../../../common/files/attachments.js';
 import { publishToMembers } from '../../../common/realtime/publish.js';
 import { claimRecordId } from '../../../common/recordIds.js';
@@ -16,7 +20,7 @@ const EXCERPT_SOURCE_LENGTH = 500;
 
 export const saveDraft = (context, author, id, input) =>
   runTransaction(context, async (tx) => {
-    const { version, editorId, attachmentIds, ...content } = input;
+    const { version, editorId, editedAt, attachmentIds, ...content } = input;
     const { isRepeat, draft } = await claimDraft(tx, author, id);
     // A known id without a draft was filed or discarded, and a late save must not revive it.
     if (isRepeat && !draft) throw createDraftConflictError();
@@ -27,10 +31,10 @@ export const saveDraft = (context, author, id, input) =>
     await attachFiles(tx, author, { itemId: id, fileIds: attachmentIds });
     publishToMembers(tx, [author.id], DRAFT_CHANGED_EVENT);
     return tx.db.queryRow(sql`
-      INSERT INTO report_drafts AS d (id, author_id, version, editor_id, content, updated_at)
-      VALUES (${id}, ${author.id}, 1, ${editorId},
+      INSERT INTO report_drafts AS d (id, author_id, version, editor, content, updated_at)
+      VALUES (${id}, ${author.id}, 1, ${getNextEditor(draft, input)},
         ${JSON.stringify({ ...content, formVersion: form?.version })}, ${tx.clock.now()})
-      ON CONFLICT (id) DO UPDATE SET version = d.version + 1, editor_id = excluded.editor_id,
+      ON CONFLICT (id) DO UPDATE SET version = d.version + 1, editor = excluded.editor,
         content = excluded.content, updated_at = excluded.updated_at
       RETURNING id, version, updated_at`);
   });
@@ -70,7 +74,7 @@ export async function claimDraft(tx, author, requestedId) {
   if (!isRepeat) return { id, isRepeat };
   await lockDraftId(tx, author, id);
   const draft = await tx.db.queryRow(sql`
-    SELECT id, version, editor_id FROM report_drafts WHERE id = ${id}`);
+    SELECT id, version, editor FROM report_drafts WHERE id = ${id}`);
   return { id, isRepeat, draft };
 }
 

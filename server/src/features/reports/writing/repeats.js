@@ -6,7 +6,8 @@ import { createConflictError } from '../../../lib/errors.js';
 export function hashSubmission(input) {
   const { title, body, values, reportDate, internalRecipientIds, externalEmails } = input;
   const content = [title, body, values, reportDate, internalRecipientIds, externalEmails];
-  const json = JSON.stringify([...content, input.attachmentIds.length]);
+  const { password, ...mailOptions } = input.mailOptions ?? {};
+  const json = JSON.stringify([...content, mailOptions, input.attachmentIds.length]);
   return createHash('sha256').update(json).digest('base64url');
 }
 

@@ -1,5 +1,5 @@
 import punycode from 'punycode/punycode.js';
-import { MAX_ADDRESS_LENGTH } from './limits.js';
+import { MAX_ADDRESS_LENGTH, MAX_INTERNATIONAL_DOMAIN_LENGTH } from './limits.js';
 
 const LOCAL_PART_PATTERN = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
 const DOMAIN_LABEL_PATTERN = /^[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?$/;
@@ -18,7 +18,10 @@ export function normalizeAddress(text) {
 
 /** Returns `text` as a lower-case ASCII domain of two or more labels, or null. */
 export function normalizeDomain(text) {
-  const domain = punycode.toASCII(text.normalize('NFKC').toLowerCase());
+  const name = text.normalize('NFKC').toLowerCase();
+  // Punycode takes quadratic time.
+  if (name.length > MAX_INTERNATIONAL_DOMAIN_LENGTH && /[^ -~]/.test(name)) return null;
+  const domain = punycode.toASCII(name);
   const labels = domain.split('.');
   const hasTopLevelDomain = labels.length > 1 && /^[a-z].+/.test(labels[labels.length - 1]);
   const isValid = hasTopLevelDomain && labels.every((label) => DOMAIN_LABEL_PATTERN.test(label));

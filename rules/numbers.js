@@ -1,4 +1,5 @@
 import { MAX_FORM_NUMBER } from './limits.js';
+import { normalizeUnicode } from './text.js';
 
 const PLAIN_NUMBER_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 const GROUPED_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2}([, '])\d{3}(\1\d{3})*(\.\d+)?$/;
@@ -10,7 +11,8 @@ const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 6 
  */
 export function parseTypedNumber(input, unit = '') {
   if (typeof input === 'number') return checkNumberRange(input);
-  const text = removeUnit(input.normalize('NFKC').replace('−', '-').trim(), unit.normalize('NFKC'));
+  const normalizedInput = normalizeUnicode(input, 'NFKC').replace('−', '-').trim();
+  const text = removeUnit(normalizedInput, unit.normalize('NFKC'));
   if (PLAIN_NUMBER_PATTERN.test(text) || GROUPED_NUMBER_PATTERN.test(text)) {
     return checkNumberRange(Number(text.replace(/[, ']/g, '')));
   }

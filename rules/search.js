@@ -1,11 +1,12 @@
 import { MAX_SEARCH_PAGE, MAX_SEARCH_QUERY_LENGTH, MIN_SEARCH_QUERY_LENGTH } from './limits.js';
 import { SEARCH_MODULES } from './modules.js';
 import { yup } from './schemas.js';
+import { normalizeUnicode } from './text.js';
 
 export const SEARCH_QUERY_MESSAGE = `Type at least ${MIN_SEARCH_QUERY_LENGTH} characters`;
 
 export const normalizeSearchText = (text) =>
-  text.normalize('NFKC').toLowerCase().replaceAll('ς', 'σ').replaceAll('\0', '');
+  normalizeUnicode(text, 'NFKC').toLowerCase().replaceAll('ς', 'σ').replaceAll('\0', '');
 
 export const splitSearchTerms = (query) => normalizeSearchText(query).split(/\s+/).filter(Boolean);
 

@@ -1,3 +1,17 @@
+import { MAX_COMBINING_MARK_COUNT } from './limits.js';
+
+// The two half-width voicing signs are letters that decompose into marks.
+const MARK_RUN_PATTERN = /[\p{M}\uff9e\uff9f]+/gu;
+
+/**
+ * `text.normalize(form)` for text of any length. That sorts each run of combining marks in
+ * quadratic time, so a run is first cut to the length that Unicode's stream-safe format allows.
+ */
+export const normalizeUnicode = (text, form) =>
+  text
+    .replace(MARK_RUN_PATTERN, (marks) => sliceText(marks, MAX_COMBINING_MARK_COUNT))
+    .normalize(form);
+
 /** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export const sliceText = (text, maxLength) =>
   text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');

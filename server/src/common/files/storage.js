@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { compose } from 'node:stream';
 import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { MAX_FILE_NAME_LENGTH } from '@intray/rules/limits.js';
-import { sliceText } from '@intray/rules/text.js';
+import { normalizeUnicode, sliceText } from '@intray/rules/text.js';
 import sql, { raw } from 'sql-template-tag';
 import { ApiError } from '../../lib/errors.js';
 import { sendDownload } from '../../lib/http/downloads.js';
@@ -81,8 +81,7 @@ export const presentFile = (context, { id, sealedName, mime, sizeBytes }) => ({
 });
 
 function sanitizeFileName(originalName) {
-  const name = toStorableText(originalName)
-    .normalize('NFC')
+  const name = normalizeUnicode(toStorableText(originalName), 'NFC')
     .replace(UNSAFE_NAME_PATTERN, '_')
     .trim();
   if (name.length <= MAX_FILE_NAME_LENGTH) return name || 'file';

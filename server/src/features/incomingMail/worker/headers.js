@@ -1,7 +1,7 @@
 import { normalizeAddress } from '@intray/rules/addresses.js';
 import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_RECIPIENT_COUNT } from '@intray/rules/limits.js';
 import { MAX_SUBJECT_LENGTH } from '@intray/rules/mail/limits.js';
-import { createExcerpt } from '@intray/rules/text.js';
+import { createExcerpt, normalizeUnicode } from '@intray/rules/text.js';
 import { toStorableText } from '../../../lib/validation.js';
 
 // Printable ASCII between angle brackets.
@@ -27,7 +27,7 @@ export function extractHeaders(mail, envelopeFrom) {
 
 export const toSingleLine = (text = '', maxLength) =>
   createExcerpt(
-    toStorableText(text).normalize('NFC').replace(UNSAFE_CHARACTER_PATTERN, ' '),
+    normalizeUnicode(toStorableText(text), 'NFC').replace(UNSAFE_CHARACTER_PATTERN, ' '),
     maxLength,
   );
 

@@ -82,11 +82,19 @@ export const createSetSchema = (itemSchema, maxCount, maxMessage) =>
   yup
     .array(itemSchema.required())
     .transform((items) =>
-      Array.isArray(items)
-        ? [...new Set(items.map((item) => itemSchema.cast(item, { assert: false })))]
-        : items,
+      Array.isArray(items) ? castUniqueItems(itemSchema, items, maxCount) : items,
     )
     .max(maxCount, maxMessage);
+
+// One item past `maxCount` is enough to refuse the list, so the rest need not be validated.
+function castUniqueItems(itemSchema, items, maxCount) {
+  const uniqueItems = new Set();
+  for (const item of items) {
+    uniqueItems.add(itemSchema.cast(item, { assert: false }));
+    if (uniqueItems.size > maxCount) break;
+  }
+  return [...uniqueItems];
+}
 
 export const memberIdsSchema = createSetSchema(idSchema, MAX_RECIPIENT_COUNT);
 

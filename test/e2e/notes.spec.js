@@ -122,6 +122,25 @@ test('a note written offline goes once on reconnect', async ({ sender, recipient
   expect(await listInbox(recipient)).toMatchObject([expectedNote]);
 });
 
+test('a slow send does not close the screen opened meanwhile', async ({
+  sender,
+  recipient,
+  openApp,
+}) => {
+  const page = await openApp(sender);
+  await composeNote(page, recipient);
+  async function openAnotherComposer(route) {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'New note').click();
+    await route.continue();
+  }
+  await page.route('**/notes', openAnotherComposer, { times: 1 });
+
+  await getButton(page, 'Send').click();
+  await expect(getText(page, 'Note sent')).toBeVisible();
+  await expect(getInput(page, 'Note')).toBeVisible();
+});
+
 test('a refused queued note shows why and keeps its text', async ({
   server,
   company,

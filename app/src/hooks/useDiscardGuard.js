@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
+import { goBackIfFocused } from '../services/navigation';
 import { requestConfirmation } from '../store/overlayStore';
 
 /**
@@ -18,7 +19,7 @@ export function useDiscardGuard(form) {
 
   return function closeScreen() {
     isSavedRef.current = true;
-    navigation.goBack();
+    goBackIfFocused(navigation);
   };
 }
 

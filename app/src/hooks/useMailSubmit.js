@@ -3,7 +3,7 @@ import { UNDO_SEND_SECONDS } from '@intray/rules/mail/limits.js';
 import { isEditable, isPending } from '@intray/rules/mail/states.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { openScreen } from '../services/navigation';
+import { goBackIfFocused, openScreen } from '../services/navigation';
 import { showErrorToast, showToast, showWarningToast } from '../services/toasts';
 import { forkMailDraft, mailDrafts, submitMailDraft } from '../store/mailDrafts';
 import { cancelMail } from '../store/mailStore';
@@ -23,7 +23,7 @@ export function useMailSubmit(id, form, baseVersion) {
       const { isSent, result } = await submitDraft((draft) => submitMailDraft(draft, password));
       if (isSent) showSubmittedToast(result);
       else showWarningToast('Not sent. It waits in Drafts until you are back online.');
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
     } catch (error) {
       if (error.status === 409) setSubmitConflict(error);
       throw error;

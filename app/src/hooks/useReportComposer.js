@@ -3,7 +3,7 @@ import { REPORT_ERROR_CODES } from '@intray/rules/reports/errorCodes.js';
 import { createComposerSchema } from '@intray/rules/reports/schemas.js';
 import { yup } from '@intray/rules/schemas.js';
 import { useNavigation } from '@react-navigation/native';
-import { openScreen } from '../services/navigation';
+import { goBackIfFocused, openScreen } from '../services/navigation';
 import { showToast, showWarningToast } from '../services/toasts';
 import { requestConfirmation } from '../store/overlayStore';
 import { reportDrafts, submitReport } from '../store/reportDraftStore';
@@ -46,7 +46,7 @@ export function useReportComposer(start) {
     if (!hasAudience && !(await confirmNoReaders())) return;
     try {
       const { isSent, result } = await submitDraft((draft) => submitReport(draft, values));
-      if (navigation.isFocused()) navigation.goBack();
+      goBackIfFocused(navigation);
       if (isSent) showFiledToast(result);
       else showWarningToast('Not sent. It is kept as a draft: send it when you are back online.');
     } catch (error) {

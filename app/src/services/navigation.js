@@ -16,5 +16,10 @@ export function openScreen(screen, params = {}) {
 export const openTabScreen = (screen, params) =>
   rootNavigation.navigate(TABS_SCREEN, { screen, params }, { pop: true });
 
+/** For use after a request: if the member has left meanwhile, `goBack` would close another screen. */
+export function goBackIfFocused(navigation) {
+  if (navigation.isFocused()) navigation.goBack();
+}
+
 /** Opens the `link` of a notification or search result. */
 export const openLink = ({ type, ...params }) => openScreen(SCREENS_BY_LINK_TYPE[type], params);

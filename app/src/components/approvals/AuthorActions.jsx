@@ -2,7 +2,7 @@ import { getDocumentDefinition } from '@intray/rules/approvals/definitions.js';
 import { isEditable, isWithdrawable } from '@intray/rules/approvals/flow.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
-import { openScreen } from '../../services/navigation';
+import { goBackIfFocused, openScreen } from '../../services/navigation';
 import { showToast } from '../../services/toasts';
 import { deleteApprovalDraft, withdrawApproval } from '../../store/approvalStore';
 import { useDirectory } from '../../store/directoryStore';
@@ -78,7 +78,7 @@ const DeleteDraftButton = ({ id }) => {
     });
     if (!isConfirmed) return;
     await deleteApprovalDraft(id);
-    navigation.goBack();
+    goBackIfFocused(navigation);
     showToast('Draft deleted');
   });
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { goBackIfFocused } from '../../services/navigation';
 import { deleteArchiveFolder, renameArchiveFolder } from '../../store/archiveStore';
 import MenuButton from '../common/MenuButton';
 import NameSheet from '../common/NameSheet';
@@ -16,7 +17,7 @@ const ArchiveFolderMenu = ({ folder }) => {
   };
   const [deleteFolder] = useConfirmedAction(confirmation, async () => {
     await deleteArchiveFolder(folder.id);
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

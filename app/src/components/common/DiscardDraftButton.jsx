@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
+import { goBackIfFocused } from '../../services/navigation';
 import { requestConfirmation } from '../../store/overlayStore';
 import IconButton from './IconButton';
 
@@ -15,7 +16,7 @@ const DiscardDraftButton = ({ onDiscard }) => {
     });
     if (!isConfirmed) return;
     await onDiscard();
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
   return <IconButton icon="delete-outline" label="Discard draft" onPress={confirmDiscard} />;
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { openScreen } from '../../services/navigation';
+import { goBackIfFocused, openScreen } from '../../services/navigation';
 import { removeProjectMember, renameProject } from '../../store/projectStore';
 import { useCurrentMember } from '../../store/sessionStore';
 import MenuButton from '../common/MenuButton';
@@ -22,7 +22,7 @@ const ProjectMenu = ({ project: { id, name, memberIds } }) => {
   };
   const [leaveProject] = useConfirmedAction(confirmation, async () => {
     await removeProjectMember(id, currentMember.id);
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   return (

@@ -16,6 +16,7 @@ import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useCachedData } from '../../hooks/useCachedData';
 import { useDraft } from '../../hooks/useDraft';
 import { useMountEffect } from '../../hooks/useMountEffect';
+import { goBackIfFocused } from '../../services/navigation';
 import { showToast, showWarningToast } from '../../services/toasts';
 import { approvalDrafts, submitApproval } from '../../store/approvalStore';
 import { approvalTemplateStore } from '../../store/approvalTemplateStore';
@@ -35,10 +36,10 @@ const ApprovalComposeScreen = ({ navigation, route }) => {
   const [submit, isSubmitting] = useSubmit(form, async (values) => {
     const { isSent } = await submitDraft(() => submitApproval(id, values));
     if (isSent) {
-      navigation.popTo('Approval', { id });
+      if (navigation.isFocused()) navigation.popTo('Approval', { id });
       showToast('Submitted for approval');
     } else {
-      navigation.goBack();
+      goBackIfFocused(navigation);
       showWarningToast('Connection required. The document waits in Drafted.');
     }
   });

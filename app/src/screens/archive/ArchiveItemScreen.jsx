@@ -15,12 +15,13 @@ import AttachmentList from '../../components/files/AttachmentList';
 import FileActions from '../../components/files/FileActions';
 import FileViewer from '../../components/files/FileViewer';
 import { useCachedData } from '../../hooks/useCachedData';
+import { goBackIfFocused } from '../../services/navigation';
 import { archiveFolderStore, archiveItemStore } from '../../store/archiveStore';
 
 const ArchiveItemScreen = ({ navigation, route }) => {
   const source = useCachedData(archiveItemStore, route.params.id);
   const folders = useCachedData(archiveFolderStore).data?.items;
-  const closeScreen = () => navigation.isFocused() && navigation.goBack();
+  const closeScreen = () => goBackIfFocused(navigation);
   return (
     <Screen
       title="Archive"

@@ -7,6 +7,7 @@ import ScrollBody from '../../components/common/ScrollBody';
 import PasswordField from '../../components/fields/PasswordField';
 import CredentialResetNotice from '../../components/more/CredentialResetNotice';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
+import { goBackIfFocused } from '../../services/navigation';
 import { showToast } from '../../services/toasts';
 import { changePassword, signOut } from '../../store/sessionStore';
 
@@ -18,7 +19,7 @@ const PasswordScreen = ({ navigation, route }) => {
   const [submit, isSubmitting] = useSubmit(form, async (passwords) => {
     await changePassword(passwords);
     showToast('Password changed');
-    if (!isRequired) navigation.goBack();
+    if (!isRequired) goBackIfFocused(navigation);
   });
 
   return (

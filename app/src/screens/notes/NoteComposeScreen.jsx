@@ -18,6 +18,7 @@ import TextField from '../../components/fields/TextField';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useDraft } from '../../hooks/useDraft';
 import { useMountEffect } from '../../hooks/useMountEffect';
+import { goBackIfFocused } from '../../services/navigation';
 import { showToast, showWarningToast } from '../../services/toasts';
 import { noteDrafts, queueNoteDraft, sendNote } from '../../store/noteOutboxStore';
 import { useCurrentMember } from '../../store/sessionStore';
@@ -53,7 +54,7 @@ const NoteComposeScreen = ({ navigation, route }) => {
       await queueNoteDraft(values);
       showWarningToast('No connection. The note goes as soon as you are back online.');
     }
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
   useMountEffect(() => sendNow && submit());
 

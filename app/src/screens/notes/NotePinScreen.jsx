@@ -8,6 +8,7 @@ import PinField from '../../components/notes/PinField';
 import { useAction } from '../../hooks/useAction';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useBiometricStatus } from '../../hooks/useBiometricStatus';
+import { goBackIfFocused } from '../../services/navigation';
 import { showToast } from '../../services/toasts';
 import { deleteStoredPin, setNotePin } from '../../store/notePinStore';
 
@@ -18,7 +19,7 @@ const NotePinScreen = ({ navigation }) => {
   const [submit, isSubmitting] = useSubmit(form, async (values) => {
     await setNotePin(values);
     showToast('PIN saved');
-    navigation.goBack();
+    goBackIfFocused(navigation);
   });
 
   const [disableBiometrics] = useAction(async () => {

@@ -8,12 +8,13 @@ import MemberRow from '../../components/org/MemberRow';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDirectoryList } from '../../hooks/useDirectorySource';
 import { useMyGroups } from '../../hooks/useMyGroups';
+import { goBackIfFocused } from '../../services/navigation';
 import { useDirectory } from '../../store/directoryStore';
 import { deleteGroup } from '../../store/orgStore';
 
 const MyGroupScreen = ({ navigation, route }) => {
   const group = useMyGroups().find(({ id }) => id === route.params.id);
-  if (group) return <GroupMembers group={group} onDeleted={navigation.goBack} />;
+  if (group) return <GroupMembers group={group} onDeleted={() => goBackIfFocused(navigation)} />;
   return (
     <Screen title="My Group">
       <LoadPlaceholder error={{ status: 404 }} />

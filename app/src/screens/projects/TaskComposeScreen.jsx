@@ -11,6 +11,7 @@ import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useCachedData } from '../../hooks/useCachedData';
 import { useDraft } from '../../hooks/useDraft';
 import { useMountEffect } from '../../hooks/useMountEffect';
+import { goBackIfFocused } from '../../services/navigation';
 import { showToast, showWarningToast } from '../../services/toasts';
 import { projectStore } from '../../store/projectStore';
 import { createTask, taskDrafts } from '../../store/taskStore';
@@ -26,7 +27,7 @@ const TaskComposeScreen = ({ navigation, route }) => {
     const { isSent } = await submitDraft(() => createTask(task));
     if (isSent) showToast('Task added');
     else showWarningToast('Not sent. The task is kept as a draft.');
-    if (navigation.isFocused()) navigation.goBack();
+    goBackIfFocused(navigation);
   });
   useMountEffect(() => route.params.sendNow && submit());
 

@@ -48,6 +48,11 @@ function buildIndex({ units, members, groups = [] }) {
     findMemberByEmail: (email) => membersByEmail.get(email),
     findUnit: (id) => unitsById.get(id),
     isWithinUnit,
+    /** Lists the active members among `memberIds`, by name. */
+    listActiveMembers(memberIds) {
+      const idSet = new Set(memberIds);
+      return activeMembers.filter((member) => idSet.has(member.id));
+    },
     /** Lists the active members of `unitId` and of its sub-units. */
     listUnitMembers: (unitId) =>
       activeMembers.filter((member) => isWithinUnit(member.unitId, unitId)),

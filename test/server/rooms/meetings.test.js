@@ -63,6 +63,15 @@ test('a meeting continues after the member who started it leaves', async () => {
   assert.deepEqual({ endedAt, participantIds }, { endedAt: null, participantIds: [ben.id] });
 });
 
+test('a meeting ends when its last participant is deactivated', async () => {
+  const { ana, ben, room } = await createRoomFixture(company);
+  await joinMeeting(server, ana, room);
+  const observer = await openTestSocket(server, ben);
+  await company.admin.patch(`/org/members/${ana.id}`, { active: false });
+  const meeting = await observer.waitForEvent('meeting.updated', ({ endedAt }) => endedAt);
+  assert.deepEqual(meeting.participantIds, []);
+});
+
 test('meeting.join and meeting.leave work without a requestId', async () => {
   const { ana, room } = await createRoomFixture(company);
   const client = await openTestSocket(server, ana);

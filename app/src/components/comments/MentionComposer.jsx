@@ -27,8 +27,8 @@ const MentionComposer = ({ form, label, memberIds, onSend, isSending, leading, a
 
   const caretIndex = Math.max(0, text.length - caretOffset);
   const query = OPEN_MENTION_PATTERN.exec(text.slice(0, caretIndex))?.[1];
-  const suggestions = (query === undefined ? [] : memberIds.map(directory.getMember))
-    .filter((member) => member.active && member.id !== currentMember.id)
+  const suggestions = (query === undefined ? [] : directory.listActiveMembers(memberIds))
+    .filter((member) => member.id !== currentMember.id)
     .filter((member) => matchesSearchQuery(member.name, query))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((member) => ({

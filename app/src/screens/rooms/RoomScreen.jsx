@@ -10,11 +10,13 @@ import { useAction } from '../../hooks/useAction';
 import { useRoom } from '../../hooks/useRoom';
 import { openScreen } from '../../services/navigation';
 import { assertOnline } from '../../store/connectionStore';
+import { useDirectory } from '../../store/directoryStore';
 import { useQueuedMessages } from '../../store/messageQueue';
 
 const RoomScreen = ({ route, navigation }) => {
   const { id: roomId, messageId } = route.params;
   const { data: room, error, refresh } = useRoom(roomId);
+  const { listActiveMembers } = useDirectory();
   const [openMeeting] = useAction(() => {
     assertOnline();
     // `pop` reuses a meeting screen lower in the stack, so that only one call uses the camera.
@@ -42,7 +44,7 @@ const RoomScreen = ({ route, navigation }) => {
   return (
     <Screen
       title={room.name}
-      subtitle={formatCount(room.memberIds.length, 'member')}
+      subtitle={formatCount(listActiveMembers(room.memberIds).length, 'member')}
       actions={actions}
     >
       {room.meeting ? <OngoingMeetingStrip meeting={room.meeting} onJoin={openMeeting} /> : null}

@@ -1,6 +1,6 @@
 import { MAX_ROOM_MEMBER_COUNT } from '@intray/rules/rooms/limits.js';
 import sql from 'sql-template-tag';
-import { addReaders, listReaderIds, removeReaders } from '../../common/access.js';
+import { addReaders, removeReaders } from '../../common/access.js';
 import { requireActiveMembers } from '../../common/members.js';
 import { deleteNotifications, notifyMembers } from '../../common/notifications.js';
 import { publishToMembers, publishToReaders } from '../../common/realtime/publish.js';
@@ -44,7 +44,7 @@ export const leaveRoom = (context, member, roomId) =>
 async function insertMembers(tx, actor, room, memberIds) {
   await requireActiveMembers(tx, actor.companyId, memberIds, 'memberIds');
   const addedIds = await addReaders(tx, room.id, memberIds);
-  if ((await listReaderIds(tx, room.id)).length > MAX_ROOM_MEMBER_COUNT) {
+  if ((await countActiveMembers(tx, room.id)) > MAX_ROOM_MEMBER_COUNT) {
     throw createFieldError('memberIds', `A room can have at most ${MAX_ROOM_MEMBER_COUNT} members`);
   }
   await createReadPositions(tx, room, addedIds);
@@ -55,4 +55,12 @@ async function insertMembers(tx, actor, room, memberIds) {
     text: `${actor.name} added you to ${room.name}`,
   });
   publishToReaders(tx, room.id, 'room.changed', { id: room.id });
+}
+
+// A deactivated member cannot leave, so counting them would fill a room for good.
+async function countActiveMembers(tx, roomId) {
+  const { memberCount } = await tx.db.queryRow(sql`
+    SELECT count(*) AS member_count FROM scope_readers r JOIN members m ON m.id = r.member_id
+    WHERE r.scope_id = ${roomId} AND m.active`);
+  return memberCount;
 }

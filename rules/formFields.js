@@ -83,10 +83,15 @@ function parseFormValue(field, input) {
 /** Returns a stored value as display text, or '' if there is none. */
 export function formatFormValue(field, value) {
   if (value === undefined || value === null) return '';
-  if (field.type === 'number') return `${formatNumber(value)} ${field.unit ?? ''}`.trim();
+  if (field.type === 'number') return formatQuantity(value, field.unit ?? '');
   if (field.type === 'date') return formatFullDate(value);
   if (field.type === 'yesNo') return value ? 'Yes' : 'No';
   return value;
+}
+
+function formatQuantity(value, unit) {
+  const separator = unit === '' || unit === '%' ? '' : ' ';
+  return `${formatNumber(value)}${separator}${unit}`;
 }
 
 /** A schema for typed values that reports each field's error at `values.<key>`, for the app's forms. */

@@ -6,6 +6,7 @@ import { useQueuedMessages } from '../../store/messageQueue';
 import { getNewestSequence } from '../../utils/messageHistory';
 import EmptyNotice from '../common/EmptyNotice';
 import LoadPlaceholder from '../common/LoadPlaceholder';
+import NoticeStrip from '../common/NoticeStrip';
 import RefreshFailureStrip from '../common/RefreshFailureStrip';
 import ChatComposer from './ChatComposer';
 import ChatMessageList from './ChatMessageList';
@@ -29,10 +30,12 @@ const RoomChat = ({ room, messageId, onShowLatest }) => {
   }
 
   const isLoading = !history.data && !history.error;
+  const hasOnlyQueuedMessages = !isLoading && !history.data && messages.length > 0;
   return (
     <>
       <View className="w-full max-w-3xl flex-1 self-center">
         <RefreshFailureStrip source={history} />
+        {hasOnlyQueuedMessages ? <MissingHistoryStrip onRetry={history.refresh} /> : null}
         {isLoading || messages.length === 0 ? (
           <ChatPlaceholder history={history} />
         ) : (
@@ -51,6 +54,17 @@ const RoomChat = ({ room, messageId, onShowLatest }) => {
     </>
   );
 };
+
+const MissingHistoryStrip = ({ onRetry }) => (
+  <View className="px-4 py-2">
+    <NoticeStrip
+      tone="secondary"
+      icon="cloud-off-outline"
+      message="Earlier messages are not saved on this device."
+      actions={[{ label: 'Retry', onPress: onRetry }]}
+    />
+  </View>
+);
 
 const ChatPlaceholder = ({ history }) => (
   <ScrollView>

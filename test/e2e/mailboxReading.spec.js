@@ -28,7 +28,7 @@ async function chooseMailAction(page, label) {
 
 async function openMailSettings(page) {
   await openTab(page, 'More');
-  await getButton(page, /^Mail signature/).click();
+  await getButton(page, /^Mail settings/).click();
 }
 
 test('quoted history is folded until it is asked for', async ({ mail, openMailbox }) => {

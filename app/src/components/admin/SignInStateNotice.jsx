@@ -62,7 +62,11 @@ const SignInStateNotice = ({ member }) => {
         tone="action"
         icon="key-outline"
         title="Has a first password"
-        message="They choose their own when they sign in."
+        message={
+          member.recoveryEmail
+            ? 'They replace it when they sign in, or tap “Forgot password” for a mailed code.'
+            : 'They choose their own when they sign in.'
+        }
       />
     );
   }

@@ -78,7 +78,6 @@ const NoteActions = ({ note: { senderId, body, attachments, secure }, canReply }
       )}
       {canReply ? (
         <AppButton
-          variant="outline"
           icon="reply-outline"
           label="Reply"
           onPress={() => openScreen('NoteCompose', { recipientIds: [senderId], secure })}

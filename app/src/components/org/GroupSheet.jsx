@@ -27,7 +27,7 @@ const GroupSheet = ({ group: { id, name = '', memberIds = [] } = {}, onClose }) 
       onSubmit={saveGroup}
       onClose={onClose}
     >
-      <TextField control={form.control} name="name" label="Name" autoFocus={!id} />
+      <TextField control={form.control} name="name" label="Name" isRequired autoFocus={!id} />
       <RecipientField control={form.control} name="memberIds" label="People" />
     </FormSheet>
   );

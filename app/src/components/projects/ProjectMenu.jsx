@@ -19,6 +19,7 @@ const ProjectMenu = ({ project: { id, name, memberIds } }) => {
         ? 'You are its last member, so it is deleted with all its tasks and comments.'
         : 'You will no longer see it, and your open tasks become unassigned.',
     confirmLabel: 'Leave',
+    icon: 'logout',
   };
   const [leaveProject] = useConfirmedAction(confirmation, async () => {
     await removeProjectMember(id, currentMember.id);

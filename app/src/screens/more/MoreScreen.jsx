@@ -48,7 +48,8 @@ const MoreScreen = () => {
       <RowGroup title="Work">
         <ScreenLinkRow
           screen="MailSettings"
-          title="Mail signature and blocked senders"
+          title="Mail settings"
+          subtitle="Signature and blocked senders"
           icon="email-edit-outline"
         />
         <ScreenLinkRow

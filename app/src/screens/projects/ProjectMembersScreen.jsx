@@ -58,6 +58,7 @@ const ProjectMemberRow = ({ project, memberId }) => {
     title: `Remove ${member.name}?`,
     message: 'They will no longer see this project, and their open tasks become unassigned.',
     confirmLabel: 'Remove',
+    icon: 'account-remove-outline',
   };
   const [removeMember] = useConfirmedAction(confirmation, () =>
     removeProjectMember(project.id, memberId),

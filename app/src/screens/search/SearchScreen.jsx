@@ -18,7 +18,7 @@ const SearchScreen = () => {
 
   return (
     <Screen title="Search">
-      <View className="w-full max-w-3xl gap-1 self-center pt-3">
+      <View className="w-full max-w-3xl gap-2 self-center pb-1 pt-3">
         <View className="px-4">
           <SearchField
             label="Search all work"

@@ -69,6 +69,9 @@ export async function expectAccessible(page) {
       .getAnimations()
       .filter(({ effect }) => effect.getTiming().iterations === 1);
     await Promise.allSettled(fades.map((animation) => animation.finished));
+    // react-native-web removes the role of a modal that another covers, but keeps `aria-modal`.
+    const selector = ':not([aria-modal]), [role]';
+    globalThis.axe.configure({ rules: [{ id: 'aria-allowed-attr', selector }] });
     return (await globalThis.axe.run({ resultTypes: ['violations'], iframes: false })).violations;
   });
   const descriptions = violations

@@ -23,6 +23,7 @@ export const MAX_SEND_DELAY_MS = 30 * DAY_MS;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_TITLE_LENGTH = 250;
 export const MAX_COMMENT_LENGTH = 4000;
+export const MAX_COMMENTS_PER_ITEM = 1000;
 export const MAX_BODY_LENGTH = 200_000;
 export const MAX_ADDRESS_LENGTH = 254;
 export const MAX_INTERNATIONAL_DOMAIN_LENGTH = 63;

@@ -1,5 +1,7 @@
+import { MAX_COMMENTS_PER_ITEM } from '@intray/rules/limits.js';
+import { formatCount } from '@intray/rules/text.js';
 import sql, { raw } from 'sql-template-tag';
-import { createNotFoundError } from '../lib/errors.js';
+import { createConflictError, createNotFoundError } from '../lib/errors.js';
 import { notifyMentions } from './mentions.js';
 import { notifyMembers } from './notifications.js';
 import { claimRecordId } from './recordIds.js';
@@ -15,6 +17,7 @@ export async function addComment(tx, author, scope, input) {
   const { scopeId, scopeTitle, module, subscriberIds } = scope;
   const { id, isRepeat } = await claimRecordId(tx, author, 'comment', input.id);
   if (isRepeat) return { comment: await getComment(tx, scopeId, id), isRepeat };
+  await assertBelowCommentLimit(tx, scopeId);
 
   const mentionIds = await notifyMentions(tx, author, {
     scopeId,
@@ -47,6 +50,14 @@ export async function addComment(tx, author, scope, input) {
 export const listComments = (context, scopeId) =>
   context.db.queryRows(sql`
     SELECT ${COMMENT_COLUMNS} FROM comments WHERE scope_id = ${scopeId} ORDER BY sequence`);
+
+async function assertBelowCommentLimit(tx, scopeId) {
+  const { commentCount } = await tx.db.queryRow(sql`
+    SELECT count(*) AS comment_count FROM comments WHERE scope_id = ${scopeId}`);
+  if (commentCount < MAX_COMMENTS_PER_ITEM) return;
+  const limit = formatCount(MAX_COMMENTS_PER_ITEM, 'comment');
+  throw createConflictError(`This already has ${limit}. Continue in a chat room.`);
+}
 
 async function getComment(context, scopeId, id) {
   const comment = await context.db.queryRow(sql`

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { inspect } from 'node:util';
-import { MAX_SOCKET_FRAME_BYTES } from '@intray/rules/limits.js';
+import { MAX_COMMENTS_PER_ITEM, MAX_SOCKET_FRAME_BYTES } from '@intray/rules/limits.js';
 import fc from 'fast-check';
+import sql from 'sql-template-tag';
 import { sampleValues } from '../../support/properties.js';
 import { openTestSocket } from '../../support/testSocket.js';
 import { ACCESS_TABLE, listOperations } from './accessTable.js';
@@ -65,6 +66,17 @@ test('an oversize frame closes its socket as too big', async () => {
 test('a huge array is refused by its size, before a schema spends time on its items', async () => {
   const to = Array.from({ length: 100_000 }, (_, index) => `${index}`);
   await assert.rejects(member.post('/mail', { to }), { message: /more than \d+ values/ });
+});
+
+test('a comment past the limit of its item is refused', async () => {
+  const project = await member.post('/projects', { name: 'Fair' });
+  await server.context.db.execute(sql`
+    INSERT INTO comments (id, scope_id, author_id, text, mention_ids, created_at)
+    SELECT gen_random_uuid(), ${project.id}, ${member.id}, 'Earlier', '{}', ${server.clock.now()}
+    FROM generate_series(2, ${MAX_COMMENTS_PER_ITEM})`);
+  const addComment = () => member.post(`/projects/${project.id}/comments`, { text: 'Hello' });
+  await addComment();
+  await assert.rejects(addComment(), { status: 409, message: /1,000 comments/ });
 });
 
 function listMutations(request, rowIndex) {

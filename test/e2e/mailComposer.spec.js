@@ -80,6 +80,22 @@ test('a send whose response was lost is delivered once', async ({ server, openAp
   expect(await listMail(recipient, 'inbox', 'threads=false')).toHaveLength(1);
 });
 
+test('a slow send is not offered again until it has failed', async ({ server, openApp }) => {
+  const { sender, recipient } = await createMailFixture(server);
+  const page = await openApp(sender);
+  await composeMail(page, { ...CONTENT, to: recipient.name });
+  const heldRoutes = [];
+  await page.route(`${server.url}/mail`, (route) => heldRoutes.push(route));
+  await getButton(page, 'Send').click();
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await getButton(page, 'Back').click();
+  await expect(getText(page, /^Sending$/)).toBeVisible();
+  await expect(getButton(page, 'Send now')).toHaveCount(0);
+
+  await heldRoutes[0].abort();
+  await expect(getButton(page, 'Send now')).toBeVisible();
+});
+
 test('a mail refused with a 401 is still there after the next sign-in', async ({
   server,
   openApp,

@@ -22,7 +22,7 @@ export function useMailSubmit(id, form, baseVersion) {
     try {
       const { isSent, result } = await submitDraft((draft) => submitMailDraft(draft, password));
       if (isSent) showSubmittedToast(result);
-      else showWarningToast('Not sent. It waits in Drafts until you are back online.');
+      else showWarningToast('Not sent. It is kept in Drafts: send it when you are back online.');
       goBackIfFocused(navigation);
     } catch (error) {
       if (error.status === 409) setSubmitConflict(error);

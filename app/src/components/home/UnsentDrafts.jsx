@@ -6,24 +6,26 @@ import NoticeStrip from '../common/NoticeStrip';
 
 /** Lists the drafts marked "Not sent": those of `kind`, or all. Online, one tap sends each. */
 const UnsentDrafts = ({ kind }) => {
-  const isOnline = useIsOnline();
   const drafts = useDrafts(
     (draft) => draft.isUnsent && (kind ? draft.kind === kind : getDraftKind(draft.kind).screen),
   );
 
-  return drafts.map((draft) => {
-    const { screen, getTitle } = getDraftKind(draft.kind);
-    const openDraft = () => openScreen(screen, { id: draft.id, sendNow: isOnline });
-    return (
-      <NoticeStrip
-        key={draft.id}
-        icon="send-clock"
-        title="Not sent"
-        message={getTitle(draft.values)}
-        actions={[{ label: isOnline ? 'Send now' : 'Open', onPress: openDraft }]}
-      />
-    );
-  });
+  return drafts.map((draft) => <UnsentDraftStrip key={draft.id} draft={draft} />);
+};
+
+const UnsentDraftStrip = ({ draft: { kind, id, values, isSending } }) => {
+  const isOnline = useIsOnline();
+  const { screen, getTitle } = getDraftKind(kind);
+  const message = getTitle(values);
+  if (isSending) return <NoticeStrip icon="send" tone="action" title="Sending" message={message} />;
+
+  const openAction = { label: 'Open', onPress: () => openScreen(screen, { id }) };
+  const sendAction = {
+    label: 'Send now',
+    onPress: () => openScreen(screen, { id, sendNow: true }),
+  };
+  const actions = isOnline ? [openAction, sendAction] : [openAction];
+  return <NoticeStrip icon="send-clock" title="Not sent" message={message} actions={actions} />;
 };
 
 export default UnsentDrafts;

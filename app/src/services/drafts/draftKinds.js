@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { assertOnline, connectionEvents } from '../../store/connectionStore';
-import { ignoreNotFound, isRetryableError } from '../../utils/errors';
+import { AppError, ignoreNotFound, isRetryableError } from '../../utils/errors';
 import { omitKeys } from '../../utils/objects';
 import { releaseAttachments } from '../uploads';
 import { getDraft, listDrafts, removeDraft, updateDraft, writePendingDrafts } from './draftStore';
@@ -51,23 +51,30 @@ export function defineDraftKind({
    * Calls `send(draft)` and then deletes the draft. Resolves to `{isSent: true, result}`, or to
    * `{isSent: false}` without a connection, which marks the draft "Not sent". A refusal rejects.
    */
-  const submitDraft = (id, send) =>
-    runExclusively(id, async () => {
-      // Marked first, so that a draft is still "Not sent" if the app dies during the request.
-      updateDraft(kind, id, { isUnsent: true });
-      await writePendingDrafts();
-      try {
-        assertOnline();
-        const result = await send(getDraft(kind, id));
-        await deleteLocalDraft(id);
-        return { isSent: true, result };
-      } catch (error) {
-        if (isRetryableError(error)) return { isSent: false };
-        updateDraft(kind, id, { isUnsent: false });
-        scheduleSync(id);
-        throw error;
-      }
-    });
+  async function submitDraft(id, send) {
+    // Marked first, so that a draft is still "Not sent" if the app dies before the response.
+    updateDraft(kind, id, { isUnsent: true, isSending: true });
+    await writePendingDrafts();
+    return runExclusively(id, () => sendDraft(id, send));
+  }
+
+  async function sendDraft(id, send) {
+    // An earlier submit may have succeeded, and deleted the draft, while this one waited.
+    if (!getDraft(kind, id)) throw new AppError({ message: 'This has just been sent' });
+    try {
+      assertOnline();
+      const result = await send(getDraft(kind, id));
+      await deleteLocalDraft(id);
+      return { isSent: true, result };
+    } catch (error) {
+      const isUnsent = isRetryableError(error);
+      // The draft is absent if the session ended during the request.
+      if (getDraft(kind, id)) updateDraft(kind, id, { isUnsent, isSending: false });
+      if (isUnsent) return { isSent: false };
+      scheduleSync(id);
+      throw error;
+    }
+  }
 
   /** Deletes the device's copy after any save in flight. Resolves to the deleted draft, if any. */
   const discardDraft = (id) => runExclusively(id, () => deleteLocalDraft(id));

@@ -6,6 +6,7 @@ import { showStorageFailureToast } from '../toasts';
 
 // A draft is `{kind, id, values, updatedAt, editorId, version, isSynced, isUnsent, hasConflict}`.
 // `version` is that of the server's copy; `editorId` tells the server which saves are this device's.
+// In memory it also has `isSending`, which is true while its submit is in flight.
 
 const KEY_PREFIX = 'draft/';
 const WRITE_DELAY_MS = 300;
@@ -68,7 +69,8 @@ export const writePendingDrafts = () => Promise.all([...writeTimers.keys()].map(
 
 function writeDraft(key) {
   cancelWrite(key);
-  return storage.writeValue(key, useDraftStore.getState()[key]).catch(showStorageFailureToast);
+  const draft = omitKeys(useDraftStore.getState()[key], ['isSending']);
+  return storage.writeValue(key, draft).catch(showStorageFailureToast);
 }
 
 function cancelWrite(key) {

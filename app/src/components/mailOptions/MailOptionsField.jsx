@@ -63,7 +63,8 @@ const MailOptionsField = ({
       {isOpen ? (
         <Sheet
           title={title}
-          subtitle={sentence}
+          // The field at fault may be scrolled out of view.
+          subtitle={errorMessage ?? sentence}
           onClose={closeSheet}
           footer={<AppButton label="Done" onPress={closeSheet} className="flex-1" />}
         >

@@ -6,7 +6,7 @@ import AppButton from '../common/AppButton';
 import PasswordField from '../fields/PasswordField';
 import TextField from '../fields/TextField';
 
-const NEW_PASSWORD_HINT = `${MIN_MAIL_PASSWORD_LENGTH} to ${MAX_MAIL_PASSWORD_LENGTH} characters. Tell it to the recipients another way, such as by phone.`;
+const NEW_PASSWORD_HINT = `${MIN_MAIL_PASSWORD_LENGTH} to ${MAX_MAIL_PASSWORD_LENGTH} characters. Tell it to the recipients another way, such as by phone. It is not shown again.`;
 
 /** A secure mail's password, with a generator, and its hint. */
 const MailPasswordFields = ({ form, namePrefix = '', isOptional }) => {

@@ -28,10 +28,10 @@ const MailReview = ({ review }) => {
   return (
     <>
       <ScrollBody>
+        <ReviewSummaryCard mail={mail} />
         {hasContent && fullReview.previous ? (
           <PreviousReviewCard previous={fullReview.previous} />
         ) : null}
-        <ReviewSummaryCard mail={mail} />
         {mail.secure ? (
           <NoticeStrip
             tone="brand"

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Text, View } from 'react-native';
 import { useCompany } from '../../store/sessionStore';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
@@ -27,20 +28,24 @@ const PreviousReviewCard = ({ previous: { outcome, comment, changes } }) => {
       {changes.map((change) => (
         <View key={change.field} className="gap-1">
           <AppText variant="overline">{REVIEW_FIELDS[change.field]?.label ?? 'Message'}</AppText>
-          <AppText selectable={false}>
-            {(change.parts ?? createReplacementParts(change, timeZone)).map(
-              ({ type, text }, index) => (
-                <Text key={index} className={PART_CLASSES[type]}>
-                  {text}
-                </Text>
-              ),
-            )}
-          </AppText>
+          <DiffText parts={change.parts ?? createReplacementParts(change, timeZone)} />
         </View>
       ))}
     </Card>
   );
 };
+
+// Without the space, "15" replaced by "8" would read as "158".
+const DiffText = ({ parts }) => (
+  <AppText selectable={false}>
+    {parts.map(({ type, text }, index) => (
+      <Fragment key={index}>
+        {type === 'added' && parts[index - 1]?.type === 'removed' ? ' ' : null}
+        <Text className={PART_CLASSES[type]}>{text}</Text>
+      </Fragment>
+    ))}
+  </AppText>
+);
 
 function createReplacementParts({ field, before, after }, timeZone) {
   const { formatValue } = REVIEW_FIELDS[field];

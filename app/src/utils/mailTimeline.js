@@ -34,6 +34,29 @@ const EVENT_DESCRIPTIONS = {
   ],
 };
 
+// An outside recipient's requests, and the events after which each needs no answer.
+const REQUESTS = [
+  {
+    type: 'passwordRequested',
+    label: 'Asks for the password',
+    closingTypes: ['opened', 'revoked'],
+  },
+  {
+    type: 'extensionRequested',
+    label: 'Asks for more time',
+    closingTypes: ['extended', 'revoked'],
+  },
+];
+
+/** Returns the labels of the requests of the recipient `address` that are still open. */
+export function listOpenRequestLabels(timeline, address) {
+  const events = timeline.filter((event) => !event.address || event.address === address);
+  return REQUESTS.filter(({ type, closingTypes }) => {
+    const lastEvent = events.findLast((event) => [type, ...closingTypes].includes(event.type));
+    return lastEvent?.type === type;
+  }).map(({ label }) => label);
+}
+
 /** Returns `{icon, tone, title}` for an event of a mail's timeline. */
 export function describeTimelineEvent(event, { directory, timeZone }) {
   const [icon, tone, title] = EVENT_DESCRIPTIONS[event.type]({

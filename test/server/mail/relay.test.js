@@ -65,6 +65,12 @@ test('with one of three recipients refused, the others get exactly one copy', as
   assert.match((await listMailNotifications(sender))[0].text, /550 Not today/);
 });
 
+test('the Sent list marks a mail that failed for one recipient', async () => {
+  const { sender } = await sendWithRefusal(550);
+  const { items } = await sender.get('/mail?folder=sent');
+  assert.equal(items[0].hasFailedDelivery, true);
+});
+
 test('Retry touches only the failed delivery', async () => {
   const { sender, addresses, mail } = await sendWithRefusal(550);
   replyCodesByAddress.clear();

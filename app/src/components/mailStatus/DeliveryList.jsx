@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDirectory } from '../../store/directoryStore';
 import { formatInstant } from '../../utils/format';
+import { listOpenRequestLabels } from '../../utils/mailTimeline';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -71,6 +72,11 @@ const DeliveryRow = ({ mail, delivery }) => {
           </AppText>
         ) : null}
         {hasSecureCopy ? <AppText variant="meta">{describeAccess(delivery)}</AppText> : null}
+        {listOpenRequestLabels(mail.timeline, address).map((label) => (
+          <AppText key={label} variant="strong" tone="warning">
+            {label}
+          </AppText>
+        ))}
       </View>
       {hasSecureCopy ? <AccessMenu mailId={mail.id} delivery={delivery} name={name} /> : null}
     </View>
@@ -81,7 +87,7 @@ function describeAccess({ openedAt, access, expiresAt }) {
   const opening = openedAt ? `Opened ${formatInstant(openedAt)}` : 'Not opened yet';
   const validity =
     ENDED_ACCESS_LABELS[access] ?? (expiresAt && `Link ends ${formatInstant(expiresAt)}`);
-  return [opening, validity].filter(Boolean).join(' · ');
+  return [opening, validity].filter(Boolean).join('\n');
 }
 
 export default DeliveryList;

@@ -10,7 +10,9 @@ const TONES_BY_STATE = {
   failed: 'danger',
 };
 
-const MailStatePill = ({ mail: { state, scheduledAt, returnReason } }) => {
+const MailStatePill = ({ mail: { state, scheduledAt, returnReason, hasFailedDelivery } }) => {
+  if (state === 'sent' && hasFailedDelivery)
+    return <StatePill label="Partly failed" tone="danger" />;
   if (state === 'draft' && returnReason) return <StatePill label="Returned" tone="warning" />;
   // Without a send time, `scheduled` is the few seconds in which Undo works.
   const isHeld = state === 'scheduled' && !scheduledAt;

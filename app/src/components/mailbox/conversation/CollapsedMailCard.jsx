@@ -24,7 +24,9 @@ const CollapsedMailCard = ({ mail, senderLabel, onExpand }) => {
             <AppText variant="strong" numberOfLines={1} className="flex-1">
               {senderLabel}
             </AppText>
-            {mail.state === 'sent' ? null : <MailStatePill mail={mail} />}
+            {mail.state === 'sent' && !mail.hasFailedDelivery ? null : (
+              <MailStatePill mail={mail} />
+            )}
             {mail.hasAttachments ? <Icon name="paperclip" size={16} /> : null}
             <AppText variant="meta">{formatListTime(mail.date)}</AppText>
           </View>

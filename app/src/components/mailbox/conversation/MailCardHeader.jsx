@@ -54,6 +54,7 @@ const MailCardHeader = ({ mail, senderLabel, onCollapse, onAction }) => {
 const SenderText = ({ mail, senderLabel }) => {
   const { getMember, describeMember } = useDirectory();
   const memberDescription = mail.external ? '' : describeMember(getMember(mail.senderId));
+  const subtitle = memberDescription || mail.from.address;
   return (
     <View className="flex-1">
       <View className="flex-row items-center gap-2">
@@ -62,7 +63,7 @@ const SenderText = ({ mail, senderLabel }) => {
         </AppText>
         {mail.external ? <StatePill label="Outside" tone="warning" /> : null}
       </View>
-      <AppText variant="meta">{memberDescription || mail.from.address}</AppText>
+      {subtitle === senderLabel ? null : <AppText variant="meta">{subtitle}</AppText>}
     </View>
   );
 };

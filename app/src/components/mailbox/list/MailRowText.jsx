@@ -35,7 +35,7 @@ const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
       <View className={hasStar ? 'pr-8' : ''}>
         <TextLine text={description.subject} query={query} variant={isUnread ? 'strong' : 'body'} />
         <View className="min-h-5 flex-row items-center gap-1.5">
-          {row.state === 'sent' ? null : <MailStatePill mail={row} />}
+          {row.state === 'sent' && !row.hasFailedDelivery ? null : <MailStatePill mail={row} />}
           {row.secure ? <Icon name="lock" size={14} tone="brand" /> : null}
           <TextLine text={description.excerpt} query={query} tone={getTone('secondary')} />
         </View>

@@ -1,16 +1,20 @@
 import { isUnsentFolder } from '@intray/rules/mail/folders.js';
+import { FAILED_DELIVERY_STATES } from '@intray/rules/mail/states.js';
 import { splitSearchTerms } from '@intray/rules/search.js';
-import sql, { empty, raw } from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { buildMatchingIdsQuery, buildTextCondition } from '../../../common/search/matching.js';
 import { mapPage, queryPage } from '../../../lib/paging.js';
 import { assertFolderExists } from './folders.js';
 
-const ROW_COLUMNS = raw(`
+const ROW_COLUMNS = sql`
   m.id, e.conversation_id, m.sender_id, m.from_name, m.from_address, to_json(m.to[1:3]) AS "to",
   cardinality(m.to) + cardinality(m.cc) + cardinality(m.bcc) * e.is_outgoing::integer
     AS recipient_count,
   m.subject, m.preview, m.sealed_preview, m.state, m.secure, e.read_at, e.is_outgoing,
-  m.scheduled_at, m.approver_id, m.rejection_comment, m.return_reason`);
+  m.scheduled_at, m.approver_id, m.rejection_comment, m.return_reason,
+  e.is_outgoing AND (
+    SELECT count(*) > 0 FROM mail_deliveries d
+    WHERE d.mail_id = m.id AND d.state = ANY (${FAILED_DELIVERY_STATES})) AS has_failed_delivery`;
 
 // Each condition is the predicate of an index.
 const CONVERSATION_FILTERS = {
@@ -97,5 +101,6 @@ const presentRow = (context, row, folder) => ({
     approverId: row.approverId,
     rejectionComment: row.rejectionComment,
     returnReason: row.returnReason,
+    hasFailedDelivery: row.hasFailedDelivery,
   }),
 });

@@ -1,3 +1,4 @@
+import { isFailedDelivery } from '@intray/rules/mail/states.js';
 import { getAccessState, listDeliveryRows } from '../records/deliveryRows.js';
 import { findMailRow } from '../records/mailRows.js';
 
@@ -19,6 +20,7 @@ export const presentStatus = (context, mail, deliveries) => ({
   sentAt: mail.sentAt,
   rejectionComment: mail.rejectionComment,
   returnReason: mail.returnReason,
+  hasFailedDelivery: deliveries.some(isFailedDelivery),
   deliveries: deliveries.map((delivery) => presentDelivery(context, mail, delivery)),
   timeline: buildTimeline(mail, deliveries),
 });

@@ -87,6 +87,13 @@ test('search follows a reader who is added and then removed', async () => {
   assert.deepEqual(await findAllIds(colleague, { q: 'budget' }), []);
 });
 
+test('a result names its author', async () => {
+  const member = await company.addMember('Ann Author');
+  await addItem(member, { title: 'Daily sales', text: 'Four visits' });
+  const { items } = await requestSearch(member, { q: 'visits' });
+  assert.equal(items[0].authorId, member.id);
+});
+
 test('the excerpt shows a match that is deep inside a long text', async () => {
   const member = await company.addMember('Mina');
   await addItem(member, { title: 'Tender', text: `${'filler '.repeat(2000)}최종낙찰가 확인` });

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { MODULES } from '../../constants/modules';
 import { usePagedList } from '../../hooks/usePagedList';
 import { openLink } from '../../services/navigation';
+import { useDirectory } from '../../store/directoryStore';
 import { searchResultStore } from '../../store/searchStore';
 import { formatListTime } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -42,24 +43,23 @@ const SearchResults = ({ query, module, onClearModule }) => {
   );
 };
 
-const ResultCard = ({ result, query }) => (
-  <Card onPress={() => openLink(result.link)} className="flex-row">
-    <IconTile icon={MODULES[result.module].icon} tone={MODULES[result.module].tone} />
-    <View className="flex-1 gap-0.5">
-      <View className="flex-row items-center gap-2">
-        <HighlightedText
-          variant="rowTitle"
-          text={result.title}
-          query={query}
-          numberOfLines={1}
-          className="flex-1"
-        />
-        <AppText variant="meta">{formatListTime(result.createdAt)}</AppText>
+const ResultCard = ({ result, query }) => {
+  const { getMember } = useDirectory();
+  const { icon, tone } = MODULES[result.module];
+  return (
+    <Card onPress={() => openLink(result.link)} className="flex-row">
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        <HighlightedText variant="rowTitle" text={result.title} query={query} numberOfLines={2} />
+        <AppText variant="meta">
+          {result.authorId ? `${getMember(result.authorId).name} · ` : ''}
+          {formatListTime(result.createdAt)}
+        </AppText>
+        <HighlightedText text={result.excerpt} query={query} numberOfLines={2} />
       </View>
-      <HighlightedText tone="secondary" text={result.excerpt} query={query} numberOfLines={2} />
-    </View>
-  </Card>
-);
+    </Card>
+  );
+};
 
 /** Orders the groups by their newest result. */
 function groupByModule(results) {

@@ -1,7 +1,7 @@
 import { SEARCH_PAGE_SIZE } from '@intray/rules/limits.js';
 import { SEARCH_MODULES } from '@intray/rules/modules.js';
 import { splitSearchTerms } from '@intray/rules/search.js';
-import sql, { empty, join } from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { buildReadCondition } from '../../common/access.js';
 import { getMonthNumber } from '../../common/search/indexing.js';
 import { buildCandidateCondition, buildTextCondition } from '../../common/search/matching.js';
@@ -45,7 +45,9 @@ function listMonthWindows(now) {
 
 // OFFSET 0 fixes the order of work: sort the narrow candidate rows, then check one text at a time.
 const buildWindowQuery = ({ member, terms, modules }, windowCondition) => sql`
-  SELECT candidate.module, candidate.created_at, match.*
+  SELECT candidate.module, candidate.created_at, match.*,
+    (SELECT m.id FROM record_ids r JOIN members m ON m.id = r.creator_id
+      WHERE r.id = candidate.item_id) AS author_id
   FROM (
     SELECT i.item_id, i.scope_id, i.module, i.created_at FROM search_items i
     WHERE ${buildCandidateCondition(member, terms)} AND ${windowCondition}
@@ -61,12 +63,13 @@ const buildWindowQuery = ({ member, terms, modules }, windowCondition) => sql`
     OFFSET 0
   ) match`;
 
-const presentResult = ({ itemId, module, sourceId, link, title, fragment, createdAt }, terms) => ({
-  id: itemId,
-  module,
-  sourceId,
-  link,
-  title,
-  excerpt: createMatchExcerpt(fragment, terms),
-  createdAt,
+const presentResult = (row, terms) => ({
+  id: row.itemId,
+  module: row.module,
+  sourceId: row.sourceId,
+  link: row.link,
+  authorId: row.authorId,
+  title: row.title,
+  excerpt: createMatchExcerpt(row.fragment, terms),
+  createdAt: row.createdAt,
 });

@@ -1,6 +1,5 @@
 import { getZonedDate } from '@intray/rules/dates.js';
 import { randomUUID } from 'expo-crypto';
-import { reportsApi } from '../api/reports';
 import { AppError } from '../utils/errors';
 import {
   createBlankValues,
@@ -9,11 +8,10 @@ import {
   fromServerDraft,
   toFormSnapshot,
 } from '../utils/reportComposerValues';
-import { assertOnline } from './connectionStore';
 import { getDirectory } from './directoryStore';
 import { reportDrafts } from './reportDraftStore';
 import { reportFormStore } from './reportFormStore';
-import { reportDetailStore } from './reportStore';
+import { lastReportIdStore, reportDetailStore } from './reportStore';
 import { reportOverviewStore } from './reportTeamStore';
 import { getAccount } from './sessionStore';
 
@@ -26,9 +24,9 @@ export async function loadComposerStart(params) {
 
 /** Resolves to the id of the member's newest report of this type and form, if there is one. */
 export async function findLastReportId({ type, form }) {
-  assertOnline();
-  const query = { authorId: getAccount().member.id, type, formId: form?.id, limit: 1 };
-  return (await reportsApi.listReports(query)).items[0]?.id;
+  const kind = { type, formId: form?.id };
+  await lastReportIdStore.refresh(kind);
+  return lastReportIdStore.loadData(kind);
 }
 
 async function loadDraft(id) {
@@ -43,9 +41,9 @@ async function loadDraft(id) {
 }
 
 async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...params }) {
-  if (editedReportId) return createEditValues(await loadReport(editedReportId));
+  if (editedReportId) return createEditValues(await reportDetailStore.loadData(editedReportId));
   if (!copiedReportId) return loadDefaultValues({ ...params, reportDate });
-  const report = await loadReport(copiedReportId);
+  const report = await reportDetailStore.loadData(copiedReportId);
   const internalRecipientIds = report.internalRecipientIds.filter(
     (id) => getDirectory().getMember(id).active,
   );
@@ -75,5 +73,3 @@ async function loadOverview() {
   if (!reportOverviewStore.getData()) await reportOverviewStore.refresh();
   return reportOverviewStore.getData();
 }
-
-const loadReport = async (id) => reportDetailStore.getData(id) ?? reportsApi.getReport(id);

@@ -6,7 +6,7 @@ import { uploadAttachments } from '../services/uploads';
 import { ignoreNotFound } from '../utils/errors';
 import { toReportInput } from '../utils/reportComposerValues';
 import { createListStore } from './createListStore';
-import { reportDetailStore } from './reportStore';
+import { lastReportIdStore, reportDetailStore } from './reportStore';
 
 export const reportDrafts = defineDraftKind({
   kind: 'report',
@@ -39,6 +39,9 @@ export async function submitReport(draft, values) {
     ? await reportsApi.reviseReport(values.reportId, request)
     : await reportsApi.fileReport(request);
   reportDetailStore.setData(report.id, report);
+  // For "Start from my last report" without a connection.
+  if (!values.reportId)
+    lastReportIdStore.setData({ type: values.type, formId: values.form?.id }, report.id);
   removeFromDraftList(draft.id);
   return report;
 }

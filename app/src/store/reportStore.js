@@ -5,6 +5,7 @@ import { AppError } from '../utils/errors';
 import { assertOnline } from './connectionStore';
 import { createCachedStore } from './createCachedStore';
 import { createListStore } from './createListStore';
+import { getAccount } from './sessionStore';
 
 export const reportListStore = createListStore({
   name: 'reports',
@@ -16,6 +17,15 @@ export const reportDetailStore = createCachedStore({
   name: 'report',
   load: reportsApi.getReport,
   refreshOn: ['report.changed'],
+});
+
+/** By `{type, formId}`: the id of the member's newest such report, or null. */
+export const lastReportIdStore = createCachedStore({
+  name: 'lastReportId',
+  async load(kind) {
+    const query = { ...kind, authorId: getAccount().member.id, limit: 1 };
+    return (await reportsApi.listReports(query)).items[0]?.id ?? null;
+  },
 });
 
 export const reportRevisionStore = createCachedStore({

@@ -27,8 +27,9 @@ export async function sendSecureNotice(context, { mail, deliveries, signal }) {
 
 const renderNotice = ({ headline, instructions, url, footnote }) => markup`<!doctype html>
 <html lang="en">
-<body style="margin:0;padding:24px;background:#f9fafb;color:#1f2937;font:16px/1.5 system-ui,sans-serif">
-<div style="max-width:480px;margin:0 auto;padding:32px;background:#fff;border:1px solid #e5e7eb;border-radius:16px">
+<head><meta name="viewport" content="width=device-width, initial-scale=1"></head>
+<body style="margin:0;padding:16px;background:#f9fafb;color:#1f2937;font:16px/1.5 'Segoe UI',Roboto,Helvetica,Arial,sans-serif">
+<div style="max-width:480px;margin:0 auto;padding:24px;background:#fff;border:1px solid #e5e7eb;border-top:4px solid #4f46e5;border-radius:16px">
 <h1 style="margin:0 0 12px;font-size:20px;line-height:1.3">${headline}</h1>
 <p style="margin:0 0 24px">${instructions}</p>
 <a href="${url}" style="display:inline-block;padding:12px 24px;border-radius:12px;background:#2563eb;color:#fff;font-weight:600;text-decoration:none">Open secure mail</a>

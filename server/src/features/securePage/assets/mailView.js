@@ -9,6 +9,9 @@ import {
   showView,
 } from './dom.js';
 
+// The capture group makes `split` return the addresses, at the odd indexes.
+const WEB_ADDRESS_PATTERN = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)])/;
+
 export function showMail(mail) {
   const formatNames = (addresses) =>
     addresses.map((address) => mail.names[address] ?? address).join(', ');
@@ -26,7 +29,7 @@ export function showMail(mail) {
     mail.expiresAt ? `This link works until ${formatInstant(mail.expiresAt)}.` : '',
   );
   if (mail.html) showFormattedBody(mail.html);
-  else setText('body', mail.body);
+  else getElement('body').replaceChildren(...createLinkedText(mail.body));
   getElement('files').replaceChildren(...mail.attachments.map(createDownloadItem));
   getElement('replies').replaceChildren();
   mail.replies.forEach(appendReply);
@@ -45,10 +48,23 @@ export function appendReply({ body, attachments, sentAt }) {
   getElement('replies').append(card);
 }
 
+const createLinkedText = (text) =>
+  text
+    .split(WEB_ADDRESS_PATTERN)
+    .map((part, index) =>
+      index % 2 === 1
+        ? createElement('a', { href: part, target: '_blank', rel: 'noreferrer' }, part)
+        : part,
+    );
+
 function showFormattedBody(html) {
   const frame = getElement('formatted-body');
   frame.onload = () => {
-    frame.style.height = `${frame.contentDocument.documentElement.scrollHeight}px`;
+    const content = frame.contentDocument.documentElement;
+    // The content's height changes with the window's width, as when a phone is rotated.
+    new ResizeObserver(() => {
+      frame.style.height = `${Math.ceil(content.getBoundingClientRect().height)}px`;
+    }).observe(content);
   };
   Object.assign(frame, { hidden: false, srcdoc: html });
 }

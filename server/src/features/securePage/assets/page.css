@@ -39,10 +39,16 @@ body {
   padding: 32px 16px;
   background: var(--page);
   color: var(--title);
-  font:
-    16px/1.5 system-ui,
-    sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
+  line-height: 1.5;
   overflow-wrap: anywhere;
+}
+:focus-visible {
+  outline: 2px solid var(--action);
+  outline-offset: 1px;
+}
+a {
+  color: var(--action);
 }
 main,
 #mail-view,
@@ -76,6 +82,10 @@ label {
 }
 .message {
   white-space: pre-wrap;
+}
+#recipients {
+  padding-bottom: 12px;
+  border-bottom: 1px solid var(--line);
 }
 .card {
   display: grid;
@@ -121,6 +131,11 @@ iframe {
   border-radius: 12px;
   background: #ffffff;
 }
+@media (prefers-color-scheme: dark) {
+  iframe {
+    padding: 0 8px;
+  }
+}
 button {
   min-height: 48px;
   padding: 0 16px;
@@ -128,9 +143,9 @@ button {
   border-radius: 12px;
   background: #2563eb;
   color: #ffffff;
-  font:
-    600 14px system-ui,
-    sans-serif;
+  font-family: inherit;
+  font-size: 14px;
+  font-weight: 600;
   white-space: nowrap;
   cursor: pointer;
 }
@@ -151,6 +166,9 @@ button.outline {
   display: flex;
   gap: 8px;
 }
+.button-row {
+  flex-wrap: wrap;
+}
 .button-row > * {
   flex: 1;
 }
@@ -164,9 +182,11 @@ button.outline {
   align-items: center;
   gap: 8px;
   padding-left: 12px;
+  font-size: 14px;
   border: 1px solid var(--line);
   border-radius: 12px;
 }
 .files li > :first-child {
   flex: 1;
+  padding: 8px 0;
 }

@@ -15,7 +15,7 @@ import ReleasedMailActions from './ReleasedMailActions';
 import ReturnNotice from './ReturnNotice';
 
 /** For a mail's sender: its state, its deliveries, its timeline, and what can still be done. */
-const MailStatusCard = ({ mail, title = 'Delivery' }) => (
+const MailStatusCard = ({ mail, title = 'Delivery', children }) => (
   <Card>
     <View className="-my-2 flex-row items-center gap-2">
       <View className="flex-1 flex-row flex-wrap items-center gap-2">
@@ -34,6 +34,7 @@ const MailStatusCard = ({ mail, title = 'Delivery' }) => (
         <ReleasedMailActions mail={mail} />
       </>
     ) : null}
+    {children}
   </Card>
 );
 

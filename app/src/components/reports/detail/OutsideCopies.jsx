@@ -1,4 +1,5 @@
 import { isEditable } from '@intray/rules/mail/states.js';
+import { openScreen } from '../../../services/navigation';
 import NoticeStrip from '../../common/NoticeStrip';
 import MailStatusCard from '../../mailStatus/MailStatusCard';
 
@@ -17,8 +18,22 @@ const OutsideCopies = ({ report }) =>
         message={`Cancelled before it left, when you ${isEdited ? 'edited' : 'withdrew'} the report.`}
       />
     ) : (
-      <MailStatusCard key={mail.id} mail={mail} title={title} />
+      <MailStatusCard key={mail.id} mail={mail} title={title}>
+        {isEditable(mail) ? <EditReportNotice reportId={report.id} /> : null}
+      </MailStatusCard>
     );
   });
+
+const EditReportNotice = ({ reportId }) => {
+  const editReport = () => openScreen('ReportCompose', { editedReportId: reportId });
+  return (
+    <NoticeStrip
+      icon="information"
+      tone="action"
+      message="Text changed in the draft leaves as plain mail, and the report stays as it is."
+      actions={[{ label: 'Edit report', onPress: editReport }]}
+    />
+  );
+};
 
 export default OutsideCopies;

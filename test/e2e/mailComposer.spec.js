@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { MEGABYTE, MINUTE_MS } from '@intray/rules/limits.js';
 import { createMailFixture, listMail } from '../support/mail.js';
 import {
@@ -19,7 +20,10 @@ test('Acceptance check 11: Attachment size', async ({ server, openApp }) => {
   const { sender, recipient } = await createMailFixture(server);
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
-  await attachFile(page, { ...FILE, name: 'video.bin', buffer: Buffer.alloc(30 * MEGABYTE) });
+  // Playwright copies a buffer into the page as base64, which can time out at this size.
+  const videoPath = test.info().outputPath('video.bin');
+  await writeFile(videoPath, Buffer.alloc(30 * MEGABYTE));
+  await attachFile(page, videoPath);
   await expect(
     getText(page, 'video.bin is too large. Each file can be at most 25 MB.'),
   ).toBeVisible();

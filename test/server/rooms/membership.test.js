@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { MAX_ROOM_MEMBER_COUNT } from '@intray/rules/rooms/limits.js';
+import sql from 'sql-template-tag';
 import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
 import {
@@ -59,6 +61,21 @@ test('a room that was left no longer counts on Home', async () => {
   await ana.post(messagesPath, { text: 'Unread' });
   await ben.post(`${roomPath}/leave`);
   assert.equal((await ben.get('/home')).unreadMessages, 0);
+});
+
+test('a deactivated member does not count toward the limit of a room', async () => {
+  const { ana, ben, cho, room, roomPath } = await createRoomFixture(company);
+  const guests = await server.context.db.queryRows(sql`
+    INSERT INTO members (id, company_id, user_id, name, email, role, created_at)
+    SELECT gen_random_uuid(), company_id, 'guest' || n, 'Guest', n || email, role, created_at
+    FROM members, generate_series(1, ${MAX_ROOM_MEMBER_COUNT - room.memberIds.length}) n
+    WHERE id = ${ana.id} RETURNING id`);
+  await ana.post(`${roomPath}/members`, { memberIds: guests.map(({ id }) => id) });
+  const addCho = () => ana.request('POST', `${roomPath}/members`, { memberIds: [cho.id] });
+  assert.equal((await addCho()).status, 400);
+
+  await company.admin.patch(`/org/members/${ben.id}`, { active: false });
+  assert.equal((await addCho()).status, 200);
 });
 
 const ROOM_REQUESTS = [

@@ -1,5 +1,6 @@
 import { getCurrentApproverId } from '@intray/rules/approvals/flow.js';
 import { getApprovalExcerpt, getApprovalTitle } from '@intray/rules/approvals/text.js';
+import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { formatCount } from '@intray/rules/text.js';
 import sql, { empty } from 'sql-template-tag';
 import { encodeCursor, mapPage, queryPage } from '../../lib/paging.js';
@@ -56,7 +57,7 @@ const presentMailRow = (mail) => ({
   type: 'mailApproval',
   id: mail.id,
   authorId: mail.senderId,
-  title: mail.subject || 'No subject',
+  title: getSubjectLabel(mail),
   excerpt: `To ${describeRecipients(mail)}`,
   state: 'pending',
   createdAt: mail.submittedAt,

@@ -1,5 +1,6 @@
 import { formatFullDate, getZonedDateTime } from '@intray/rules/dates.js';
 import { formatNamedAddress } from '@intray/rules/mail/recipients.js';
+import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { getCompany } from '../../common/companies.js';
 import { storeFile } from '../../common/files/storage.js';
 import { getMember } from '../../common/members.js';
@@ -42,7 +43,7 @@ async function loadMail(context, member, id) {
     Cc: mail.cc.map(formatNamedAddress).join(', '),
     Date: await formatCompanyTime(context, member, mail.sentAt),
   };
-  return { ...mail, title: mail.subject || 'No subject', headers };
+  return { ...mail, title: getSubjectLabel(mail), headers };
 }
 
 async function loadReport(context, member, id) {

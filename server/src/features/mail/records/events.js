@@ -1,4 +1,5 @@
 import { isEditable } from '@intray/rules/mail/states.js';
+import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { createExcerpt } from '@intray/rules/text.js';
 import { runFeatureHooks } from '../../../common/hooks.js';
 import { notifyMembers } from '../../../common/notifications.js';
@@ -30,5 +31,5 @@ export const notifyAboutMail = (tx, { id }, memberIds, text, linkType = 'mail') 
     link: { type: linkType, id },
   });
 
-export const quoteSubject = ({ subject }) =>
-  `“${createExcerpt(subject, MAX_QUOTED_SUBJECT_LENGTH) || 'No subject'}”`;
+export const quoteSubject = (mail) =>
+  `“${createExcerpt(getSubjectLabel(mail), MAX_QUOTED_SUBJECT_LENGTH)}”`;

@@ -1,5 +1,6 @@
 import { MAX_BODY_LENGTH } from '@intray/rules/limits.js';
 import { addDisplayNames, formatNamedAddress } from '@intray/rules/mail/recipients.js';
+import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { sliceText } from '@intray/rules/text.js';
 import { indexItem } from '../../../common/search/indexing.js';
 
@@ -13,7 +14,7 @@ export function indexMail(tx, mail, { body, files }) {
   return indexItem(tx, {
     module: 'mail',
     itemId: mail.id,
-    title: mail.subject || 'No subject',
+    title: getSubjectLabel(mail),
     texts: [...(mail.secure ? [] : contentTexts), people.map(formatNamedAddress).join(', ')],
     createdAt: tx.clock.now(),
   });

@@ -1,0 +1,1 @@
+export const getSubjectLabel = ({ subject }) => subject.trim() || '(no subject)';

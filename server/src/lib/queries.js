@@ -1,4 +1,5 @@
-const statementNamesByText = new Map();
+// A statement is `{name, toRowObject}`. The function is added when its first result arrives.
+const preparedStatementsByText = new Map();
 
 export const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
@@ -8,33 +9,35 @@ export const toCamelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter
  * `{prepare: false}` plans a statement anew for its values.
  */
 export function createQueryRunner(connection) {
-  function runQuery({ text, values }, { prepare = true } = {}) {
-    const name = prepare ? getStatementName(text) : undefined;
-    return connection.query({ name, text, values, rowMode: 'array' });
+  async function runQuery({ text, values }, { prepare = true } = {}) {
+    const statement = prepare ? getPreparedStatement(text) : {};
+    const result = await connection.query({ name: statement.name, text, values, rowMode: 'array' });
+    statement.toRowObject ??= createRowConverter(result.fields);
+    return { rows: result.rows.map(statement.toRowObject), rowCount: result.rowCount };
   }
 
-  const queryRows = async (query, options) => toRowObjects(await runQuery(query, options));
-
   return {
-    queryRows,
-    queryRow: async (query, options) => (await queryRows(query, options))[0],
+    queryRows: async (query, options) => (await runQuery(query, options)).rows,
+    queryRow: async (query, options) => (await runQuery(query, options)).rows[0],
     /** Resolves to the number of affected rows. */
     execute: async (query, options) => (await runQuery(query, options)).rowCount,
   };
 }
 
-function getStatementName(text) {
-  if (!statementNamesByText.has(text)) {
-    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+function getPreparedStatement(text) {
+  if (!preparedStatementsByText.has(text)) {
+    preparedStatementsByText.set(text, { name: `statement_${preparedStatementsByText.size}` });
   }
-  return statementNamesByText.get(text);
+  return preparedStatementsByText.get(text);
 }
 
-function toRowObjects({ fields, rows }) {
+function createRowConverter(fields) {
   const keys = fields.map((field) => toCamelCase(field.name));
-  return rows.map((values) => {
-    const row = {};
+  // An object that grows key by key becomes a slow hash table in V8. A copy of this one does not.
+  const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
+  return (values) => {
+    const row = { ...emptyRow };
     for (let index = 0; index < keys.length; index += 1) row[keys[index]] = values[index];
     return row;
-  });
+  };
 }

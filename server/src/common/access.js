@@ -1,8 +1,9 @@
 import sql from 'sql-template-tag';
 import { createNotFoundError } from '../lib/errors.js';
 
-/** Record kinds whose scope covers many items. */
-export const GROUP_SCOPE_KINDS = ['room', 'project'];
+/** Record kinds whose scope covers many items, by the search module of those items. */
+export const GROUP_SCOPE_KINDS_BY_MODULE = { chat: 'room', project: 'project' };
+export const GROUP_SCOPE_KINDS = Object.values(GROUP_SCOPE_KINDS_BY_MODULE);
 
 /** Returns an SQL condition: `member` may read the scope whose id is the expression `scopeId`. */
 export const buildReadCondition = (member, scopeId) => sql`

@@ -48,8 +48,7 @@ export function createConnectionConfig(databaseUrl) {
   const isLocal = !config.host || config.host.startsWith('/') || isLoopbackHost(config.host);
   return {
     ssl: !isLocal,
-    // JIT and parallel workers take longer to start than the server's queries take to run, and
-    // search relies on the parts of a UNION ALL running in order.
+    // JIT and parallel workers take longer to start than the server's queries take to run.
     options: '-c jit=off -c max_parallel_workers_per_gather=0',
     ...config,
     types: typeParsers,

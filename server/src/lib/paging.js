@@ -22,20 +22,25 @@ const KEY_VALIDATORS = {
  * `prepare: false` is for a list whose best plan depends on the member or the filter.
  */
 export async function queryPage(context, { select, sortKeys, page: { cursor, limit }, prepare }) {
-  const columns = Object.keys(sortKeys);
-  const cursorCondition = cursor
-    ? sql`AND (${raw(columns.join(', '))}) < (${join(decodeCursor(cursor, sortKeys))})`
-    : empty;
+  const descendingColumns = Object.keys(sortKeys).map((column) => `${column} DESC`);
   const query = sql`
-    ${select} ${cursorCondition}
-    ORDER BY ${raw(columns.map((column) => `${column} DESC`).join(', '))}
-    LIMIT ${limit + 1}`;
-  const rows = await context.db.queryRows(query, { prepare });
+    ${select} ${buildCursorCondition(sortKeys, cursor)}
+    ORDER BY ${raw(descendingColumns.join(', '))} LIMIT ${limit + 1}`;
+  return createPage(await context.db.queryRows(query, { prepare }), sortKeys, limit);
+}
 
+export function buildCursorCondition(sortKeys, cursor) {
+  if (!cursor) return empty;
+  const columns = raw(Object.keys(sortKeys).join(', '));
+  return sql`AND (${columns}) < (${join(decodeCursor(cursor, sortKeys))})`;
+}
+
+/** Turns up to `limit + 1` sorted `rows` into `{items, nextCursor}`. */
+export function createPage(rows, sortKeys, limit) {
   const items = rows.slice(0, limit);
   if (rows.length <= limit) return { items, nextCursor: null };
-  const keyValues = columns.map((column) => items.at(-1)[toCamelCase(column.split('.').at(-1))]);
-  return { items, nextCursor: encodeCursor(keyValues) };
+  const rowKeys = Object.keys(sortKeys).map((column) => toCamelCase(column.split('.').at(-1)));
+  return { items, nextCursor: encodeCursor(rowKeys.map((key) => items.at(-1)[key])) };
 }
 
 export const mapPage = ({ items, nextCursor }, presentItem) => ({

@@ -67,6 +67,22 @@ test('the text filter stays within its folder', async () => {
   assert.deepEqual(await listMailIds(recipient, 'inbox', 'q=decaf'), [match.id]);
 });
 
+test('paging through a text filter is not shifted by new mail', async () => {
+  const { recipient, submitMail } = await createMailFixture(server);
+  const older = await submitMail();
+  await submitMail();
+  const { nextCursor } = await recipient.get('/mail?q=prices&limit=1');
+  await submitMail();
+  const query = `q=prices&cursor=${nextCursor}`;
+  assert.deepEqual(await listMailIds(recipient, 'inbox', query), [older.id]);
+});
+
+test('the text filter leaves out mail that has only the parts of a word', async () => {
+  const { recipient, submitMail } = await createMailFixture(server);
+  await submitMail({ body: 'With the beans' });
+  assert.deepEqual(await listMailIds(recipient, 'inbox', 'q=ithe'), []);
+});
+
 test('a queued change to a conversation spares mail that arrived since', async () => {
   const { recipient, submitMail, second } = await createConversationFixture();
   const third = await submitMail({ replyToId: second.id });

@@ -1,15 +1,35 @@
 import { splitSearchTerms } from '@intray/rules/search.js';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { GROUP_SCOPE_KINDS_BY_MODULE } from '../access.js';
 import { createSignature, extractQueryGrams } from './grams.js';
+import { buildKeysExpression } from './indexing.js';
 
-/** Returns an index-backed condition on `search_items i`. It may admit false positives. */
-export function buildCandidateCondition(member, terms) {
+export const CANDIDATE_SORT_KEYS = { 'i.created_at': 'instant', 'i.item_id': 'id' };
+
+/**
+ * Returns a subquery for the `search_items i` that may contain `terms` and that meet `condition`,
+ * newest first. It reads a year at a time, so a caller with a LIMIT and no ORDER BY stops it early.
+ * Values wrapped in (SELECT …) are hidden from the planner, which then reuses one plan.
+ */
+export function buildCandidatesQuery(member, { terms, modules, condition = empty }) {
   const signature = sql`${createSignature(terms.join(' '))}::varbit`;
   return sql`
-    i.grams @> (SELECT ${extractQueryGrams(terms)}::integer[])
-    AND i.signature & ${signature} = ${signature}
-    AND i.audience && (${member.id}::uuid || ARRAY(
-      SELECT scope_id FROM scope_readers WHERE member_id = ${member.id} AND is_group_scope))`;
+    SELECT candidate.*
+    FROM generate_series((SELECT max(year) FROM search_items), (SELECT min(year) FROM search_items), -1)
+      AS searched_year, LATERAL (
+      SELECT i.item_id, i.scope_id, i.module, i.created_at FROM search_items i
+      WHERE i.keys @> ${buildKeysExpression(sql`searched_year`, extractQueryGrams(terms))}
+        AND i.audience && (SELECT ${buildAudience(member, modules)})
+        AND i.signature & ${signature} = ${signature} AND i.module = ANY (${modules}) ${condition}
+      ORDER BY i.created_at DESC, i.item_id DESC
+    ) candidate`;
+}
+
+function buildAudience(member, modules) {
+  const ownAudience = sql`ARRAY[${member.id}::uuid]`;
+  if (!modules.some((module) => module in GROUP_SCOPE_KINDS_BY_MODULE)) return ownAudience;
+  return sql`${ownAudience} || ARRAY(
+    SELECT scope_id FROM scope_readers WHERE member_id = ${member.id} AND is_group_scope)`;
 }
 
 /** Returns the exact condition on `search_texts t`. */
@@ -18,14 +38,13 @@ export const buildTextCondition = (terms) =>
 
 /**
  * Returns a subquery for the ids of the items of `module` that contain every term of `query`,
- * for a list's own text filter. The list still checks access.
+ * for a list with an order of its own. The list still checks access.
  */
 export function buildMatchingIdsQuery(member, module, query) {
   const terms = splitSearchTerms(query);
   return sql`
-    SELECT i.item_id FROM search_items i JOIN search_texts t USING (item_id)
-    WHERE i.module = ${module} AND ${buildCandidateCondition(member, terms)}
-      AND ${buildTextCondition(terms)}`;
+    SELECT i.item_id FROM (${buildCandidatesQuery(member, { terms, modules: [module] })}) i
+    JOIN search_texts t USING (item_id) WHERE ${buildTextCondition(terms)}`;
 }
 
 const toLikePattern = (term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;

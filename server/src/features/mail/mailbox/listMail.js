@@ -2,8 +2,12 @@ import { isUnsentFolder } from '@intray/rules/mail/folders.js';
 import { FAILED_DELIVERY_STATES } from '@intray/rules/mail/states.js';
 import { splitSearchTerms } from '@intray/rules/search.js';
 import sql, { empty } from 'sql-template-tag';
-import { buildMatchingIdsQuery, buildTextCondition } from '../../../common/search/matching.js';
-import { mapPage, queryPage } from '../../../lib/paging.js';
+import {
+  buildCandidatesQuery,
+  buildTextCondition,
+  CANDIDATE_SORT_KEYS,
+} from '../../../common/search/matching.js';
+import { buildCursorCondition, createPage, mapPage, queryPage } from '../../../lib/paging.js';
 import { assertFolderExists } from './folders.js';
 
 const ROW_COLUMNS = sql`
@@ -33,9 +37,14 @@ const ENTRY_FILTERS = {
 
 export async function listMail(context, member, query) {
   await assertFolderExists(context, member, query.folder);
-  const isThreaded = query.threads && !query.q && !isUnsentFolder(query.folder);
-  const page = await (isThreaded ? queryConversations : queryEntries)(context, member, query);
+  const page = await choosePageQuery(query)(context, member, query);
   return mapPage(page, (row) => presentRow(context, row, query.folder));
+}
+
+function choosePageQuery({ folder, q, threads }) {
+  if (isUnsentFolder(folder)) return queryEntries;
+  if (q) return queryMatchingEntries;
+  return threads ? queryConversations : queryEntries;
 }
 
 const queryConversations = (context, member, query) =>
@@ -54,22 +63,32 @@ const queryConversations = (context, member, query) =>
 
 const queryEntries = (context, member, query) =>
   queryPage(context, {
-    select: sql`
-      SELECT ${ROW_COLUMNS}, e.entry_id, e.listed_at, 1 AS mail_count,
-        (e.read_at IS NULL)::integer AS unread_count, e.starred, e.has_attachments
-      FROM mail_entries e JOIN mails m ON m.id = e.mail_id
-      WHERE e.member_id = ${member.id} AND e.folder = ${query.folder}
-        ${ENTRY_FILTERS[query.filter]} ${buildTextFilter(member, query)}`,
+    select: sql`${buildEntrySelect(member, query)} ${buildUnsentTextFilter(query.q)}`,
     sortKeys: { 'e.listed_at': 'instant', 'e.entry_id': 'integer' },
     page: query,
   });
 
-function buildTextFilter(member, { q, folder }) {
+async function queryMatchingEntries(context, member, query) {
+  const terms = splitSearchTerms(query.q);
+  const condition = buildCursorCondition(CANDIDATE_SORT_KEYS, query.cursor);
+  const rows = await context.db.queryRows(sql`
+    SELECT i.item_id, i.created_at, entry.*
+    FROM (${buildCandidatesQuery(member, { terms, modules: ['mail'], condition })}) i,
+      LATERAL (${buildEntrySelect(member, query)} AND e.mail_id = i.item_id LIMIT 1) entry
+    WHERE (SELECT ${buildTextCondition(terms)} FROM search_texts t WHERE t.item_id = entry.id)
+    LIMIT (SELECT ${query.limit + 1}::integer)`);
+  return createPage(rows, CANDIDATE_SORT_KEYS, query.limit);
+}
+
+const buildEntrySelect = (member, { folder, filter }) => sql`
+  SELECT ${ROW_COLUMNS}, e.entry_id, e.listed_at, 1 AS mail_count,
+    (e.read_at IS NULL)::integer AS unread_count, e.starred, e.has_attachments
+  FROM mail_entries e JOIN mails m ON m.id = e.mail_id
+  WHERE e.member_id = ${member.id} AND e.folder = ${folder} ${ENTRY_FILTERS[filter]}`;
+
+// Unsent mail is sealed and not indexed, so only its subject and addresses can match.
+function buildUnsentTextFilter(q) {
   if (!q) return empty;
-  if (!isUnsentFolder(folder)) {
-    return sql`AND e.mail_id IN (${buildMatchingIdsQuery(member, 'mail', q)})`;
-  }
-  // Unsent mail is sealed and not indexed, so only its subject and addresses can match.
   return sql`AND EXISTS (
     SELECT FROM lower(normalize(array_to_string(m.subject || m.to || m.cc || m.bcc, ' '), NFKC))
       AS t (normalized_text)

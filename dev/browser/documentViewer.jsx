@@ -1,5 +1,5 @@
-const DocumentView = ({ uri, name }) => (
-  <iframe title={name} src={uri} style={{ flex: 1, border: 0 }} />
+const DocumentView = ({ file }) => (
+  <iframe title={file.name} src={file.uri} style={{ flex: 1, border: 0 }} />
 );
 
 export const documentViewer = {

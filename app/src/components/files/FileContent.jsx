@@ -1,6 +1,6 @@
 import { sliceText } from '@intray/rules/text.js';
 import { useEffect, useState } from 'react';
-import { Image, Platform } from 'react-native';
+import { Image } from 'react-native';
 import { getDevice } from '../../services/device';
 import { showWarningToast } from '../../services/toasts';
 import { getFileIcon, isDisplayableImage, isPlainText } from '../../utils/fileTypes';
@@ -11,11 +11,12 @@ import ScrollBody from '../common/ScrollBody';
 
 const MAX_PREVIEW_TEXT_LENGTH = 50_000;
 
-/** Renders a downloaded file, or offers another app if this device cannot. */
+/** Renders a downloaded file, or offers another app if this device cannot and it is not secure. */
 const FileContent = ({ localFile, isSecure }) => {
   const { canView, DocumentView } = getDevice().documentViewer;
   const [hasFailed, setHasFailed] = useState(false);
   const { uri, name } = localFile;
+  const markFailed = () => setHasFailed(true);
 
   if (hasFailed) return <NoPreview localFile={localFile} isSecure={isSecure} />;
   if (isDisplayableImage(localFile)) {
@@ -25,14 +26,15 @@ const FileContent = ({ localFile, isSecure }) => {
         aria-label={name}
         source={{ uri }}
         resizeMode="contain"
-        onError={() => setHasFailed(true)}
+        onError={markFailed}
         className="flex-1"
       />
     );
   }
   if (isPlainText(localFile))
     return <TextContent uri={uri} isSecure={isSecure} onError={setHasFailed} />;
-  if (canView(localFile)) return <DocumentView uri={uri} name={name} />;
+  if (canView(localFile))
+    return <DocumentView file={localFile} isSecure={isSecure} onError={markFailed} />;
   return <NoPreview localFile={localFile} isSecure={isSecure} />;
 };
 
@@ -57,12 +59,11 @@ const TextContent = ({ uri, isSecure, onError }) => {
 
 const NoPreview = ({ localFile, isSecure }) => {
   const notice = { icon: getFileIcon(localFile.mime).icon, title: 'No preview for this file' };
-  // Only Android has a view intent. Elsewhere `openInOtherApp` opens the share sheet.
-  if (isSecure && Platform.OS !== 'android') {
+  if (isSecure) {
     return (
       <EmptyNotice
         {...notice}
-        message="A secure file cannot be shared with another app. Ask the sender for a PDF or a picture."
+        message="This device cannot show it, and a secure file never leaves Intray. Ask the sender for a picture, or a PDF without a password."
       />
     );
   }

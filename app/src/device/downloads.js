@@ -32,7 +32,7 @@ export const downloads = {
   /** Asks for a directory and copies the file into it. Resolves to false on cancel. */
   async saveFile({ uri }) {
     const directory = await Directory.pickDirectoryAsync().catch(() => null);
-    if (directory) await new File(uri).copy(directory);
+    if (directory) await copyUnderFreeName(new File(uri), directory);
     return directory !== null;
   },
 
@@ -51,9 +51,24 @@ export const downloads = {
 
 /** Returns a File named `name`, not yet created, in a new directory among the downloads. */
 export function createDownloadFile(name) {
+  return new File(createDownloadDirectory(), toLocalName(name));
+}
+
+function createDownloadDirectory() {
   const directory = new Directory(getDownloadsDirectory(), randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, toLocalName(name));
+  return directory;
+}
+
+// `copy` rejects if `directory` already has a file of that name.
+async function copyUnderFreeName(file, directory) {
+  const takenNames = new Set(directory.list().map((entry) => entry.name.normalize()));
+  const { name: stem, ext: extension } = Paths.parse(file.name.normalize());
+  let name = stem + extension;
+  for (let number = 2; takenNames.has(name); number += 1) name = `${stem} (${number})${extension}`;
+  const renamedFile = new File(createDownloadDirectory(), name);
+  await file.copy(renamedFile);
+  await renamedFile.copy(directory);
 }
 
 function shareFile({ uri, name, mime }) {

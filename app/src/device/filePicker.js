@@ -47,10 +47,20 @@ async function retainAsset(asset) {
   const source = new File(asset.uri);
   const pickedFile = {
     localId: randomUUID(),
-    name: asset.name ?? asset.fileName ?? `Photo${source.extension}`,
-    mime: asset.mimeType ?? 'application/octet-stream',
+    ...getNameAndMime(asset, source.extension),
     sizeBytes: source.size,
   };
   await source.move(getLocalFile(pickedFile.localId));
   return pickedFile;
+}
+
+// A document has `name`, and a photo may have `fileName`.
+function getNameAndMime({ name, fileName, mimeType }, extension) {
+  const mime = mimeType ?? 'application/octet-stream';
+  if (name) return { name, mime };
+  // Android converts a HEIC photo to JPEG, but reports the original's name and type.
+  if (extension === '.jpeg' && mime !== 'image/jpeg') {
+    return { name: `${Paths.parse(fileName ?? 'Photo').name}.jpg`, mime: 'image/jpeg' };
+  }
+  return { name: fileName ?? `Photo${extension}`, mime };
 }

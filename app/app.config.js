@@ -6,6 +6,8 @@ const CAMERA_REASON = 'Intray uses the camera for photos that you attach and for
 const MICROPHONE_REASON = 'Intray uses the microphone so that others hear you in video meetings.';
 const PHOTOS_REASON = 'Intray opens your album so that you can attach photos.';
 const CONTACTS_REASON = 'Intray saves a colleague to your contacts when you ask it to.';
+const LOCAL_NETWORK_REASON =
+  'Intray uses the local network to reach colleagues in video meetings and a server in your office.';
 const FACE_ID_REASON = 'Intray uses Face ID to open your secure notes.';
 
 // Only a development build may reach Metro and a server on the local network over plain HTTP.
@@ -23,6 +25,8 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_REASON,
+      RCTAsyncStorageExcludeFromBackup: true,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopmentBuild,
@@ -35,9 +39,11 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: light.brand },
     permissions: ['android.permission.CALL_PHONE'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
-      'android.permission.READ_MEDIA_IMAGES',
     ],
   },
   plugins: [

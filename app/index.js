@@ -8,6 +8,7 @@ import { documentViewer } from './src/device/documentViewer';
 import { downloads } from './src/device/downloads';
 import { filePicker } from './src/device/filePicker';
 import HtmlViewer from './src/device/HtmlViewer';
+import { keyboard } from './src/device/keyboard';
 import { permissions } from './src/device/permissions';
 import { phone } from './src/device/phone';
 import { printer } from './src/device/printer';
@@ -27,6 +28,7 @@ registerRootComponent(
     downloads,
     filePicker,
     HtmlViewer,
+    keyboard,
     permissions,
     phone,
     printer,

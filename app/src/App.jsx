@@ -11,10 +11,10 @@ import EmptyNotice from './components/common/EmptyNotice';
 import ToastHost from './components/common/ToastHost';
 import RootNavigator from './components/navigation/RootNavigator';
 import { useAppearance } from './hooks/useAppearance';
-import { setDevice } from './services/device';
+import { getDevice, setDevice } from './services/device';
 import { usePreferenceStore } from './store/preferenceStore';
 import { restoreSession, useSessionStore } from './store/sessionStore';
-import { usePalette } from './theme/usePalette';
+import { PaletteContext } from './theme/usePalette';
 import { getServerUrlError } from './utils/serverUrl';
 
 /** Returns the root component. `device` holds the server's address and the platform's adapters. */
@@ -29,32 +29,42 @@ export function createApp(device) {
 
 const App = ({ configurationError }) => {
   const isRestored = useSessionStore((state) => state.status !== 'restoring');
-  const { isDark } = usePalette();
-  useAppearance();
   useEffect(() => {
     restoreState();
   }, []);
 
   return (
+    <AppProviders>
+      <View className="flex-1 justify-center bg-page dark:bg-page-dark">
+        <CrashBoundary>
+          {configurationError ? (
+            <EmptyNotice
+              icon="server-off"
+              tone="danger"
+              title="This build has no usable server address"
+              message={configurationError}
+            />
+          ) : (
+            isRestored && <RootNavigator />
+          )}
+        </CrashBoundary>
+      </View>
+      <ConfirmHost />
+      <ToastHost />
+    </AppProviders>
+  );
+};
+
+const AppProviders = ({ children }) => {
+  const { KeyboardProvider } = getDevice().keyboard;
+  const palette = useAppearance();
+  return (
     <GestureHandlerRootView>
+      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style={isDark ? 'light' : 'dark'} />
-        <View className="flex-1 justify-center bg-page dark:bg-page-dark">
-          <CrashBoundary>
-            {configurationError ? (
-              <EmptyNotice
-                icon="server-off"
-                tone="danger"
-                title="This build has no usable server address"
-                message={configurationError}
-              />
-            ) : (
-              isRestored && <RootNavigator />
-            )}
-          </CrashBoundary>
-        </View>
-        <ConfirmHost />
-        <ToastHost />
+        <KeyboardProvider>
+          <PaletteContext value={palette}>{children}</PaletteContext>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -8,6 +8,7 @@ import { documentViewer } from './documentViewer';
 import { downloads } from './downloads';
 import { filePicker } from './filePicker';
 import HtmlViewer from './HtmlViewer';
+import { keyboard } from './keyboard';
 import { permissions } from './permissions';
 import { phone } from './phone';
 import { printer } from './printer';
@@ -28,6 +29,7 @@ registerRootComponent(
     downloads,
     filePicker,
     HtmlViewer,
+    keyboard,
     permissions,
     phone,
     printer,

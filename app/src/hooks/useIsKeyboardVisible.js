@@ -1,17 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-// Android emits only the "did" events.
-const EVENT_PREFIX = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
+import { getDevice } from '../services/device';
 
 export function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(`${EVENT_PREFIX}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`${EVENT_PREFIX}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
+  const { useKeyboardHeight } = getDevice().keyboard;
+  return useKeyboardHeight() > 0;
 }

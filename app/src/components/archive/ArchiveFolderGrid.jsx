@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePagedList } from '../../hooks/usePagedList';
 import { openScreen } from '../../services/navigation';
 import { archiveFolderStore } from '../../store/archiveStore';
+import { MAX_LABEL_FONT_SCALE } from '../../theme/fontScales';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -46,7 +47,7 @@ const FolderCard = ({ icon, tone, name, caption, onPress }) => (
     <Card isPadded={false} onPress={onPress} className="grow flex-row items-center gap-2 p-3">
       <Icon name={icon} tone={tone} size={28} />
       <View className="flex-1">
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={2} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {name}
         </AppText>
         <AppText variant="meta">{caption}</AppText>

@@ -1,4 +1,4 @@
-import { runAfterModalCloses } from '../../utils/modals';
+import { recordModalDismissal, runAfterModalCloses } from '../../utils/modals';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
 
@@ -15,6 +15,8 @@ const ActionSheet = ({ title, subtitle, actions, onClose }) => (
         trailing={null}
         onPress={() => {
           onClose();
+          // The action may open a system picker before this sheet has unmounted.
+          recordModalDismissal();
           runAfterModalCloses(action.onPress);
         }}
       />

@@ -1,3 +1,4 @@
+import { MAX_LABEL_FONT_SCALE } from '../../theme/fontScales';
 import AppText from './AppText';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -24,7 +25,12 @@ const AppButton = ({ label, icon, variant = 'primary', isLoading, className = ''
     >
       {isLoading ? <Spinner tone={tone} aria-hidden /> : null}
       {icon && !isLoading ? <Icon name={icon} tone={tone} /> : null}
-      <AppText variant="strong" tone={tone} className="shrink text-center">
+      <AppText
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,4 +1,5 @@
 import { Text } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/fontScales';
 import { TEXT_TONE_CLASSES } from '../../theme/tones';
 
 const VARIANTS = {
@@ -17,7 +18,13 @@ const VARIANTS = {
 const AppText = ({ variant = 'body', tone, className = '', ...props }) => {
   const { classes, tone: defaultTone } = VARIANTS[variant];
   const toneClasses = TEXT_TONE_CLASSES[tone ?? defaultTone];
-  return <Text className={`${classes} ${toneClasses} ${className}`} {...props} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={`${classes} ${toneClasses} ${className}`}
+      {...props}
+    />
+  );
 };
 
 export default AppText;

@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { answerConfirmation, useOverlayStore } from '../../store/overlayStore';
 import AppButton from './AppButton';
@@ -39,15 +39,21 @@ const ConfirmDialog = ({
       aria-label={title}
       className="absolute inset-0 z-50 items-center justify-center bg-black/50 p-6"
     >
-      <View className="w-full max-w-sm items-center gap-3 rounded-2xl bg-card p-6 dark:bg-card-dark">
-        <IconTile icon={icon} tone={tone} size="round" />
-        <AppText variant="heading" role="heading" className="text-center">
-          {title}
-        </AppText>
-        <AppText tone="secondary" className="text-center">
-          {message}
-        </AppText>
-        <View className="mt-2 w-full flex-row gap-3">
+      <View className="w-full max-w-sm shrink gap-3 rounded-2xl bg-card p-6 dark:bg-card-dark">
+        <ScrollView
+          className="grow-0"
+          contentContainerClassName="items-center gap-3"
+          alwaysBounceVertical={false}
+        >
+          <IconTile icon={icon} tone={tone} size="round" />
+          <AppText variant="heading" role="heading" className="text-center">
+            {title}
+          </AppText>
+          <AppText tone="secondary" className="text-center">
+            {message}
+          </AppText>
+        </ScrollView>
+        <View className="mt-2 flex-row gap-3">
           <AppButton
             label={cancelLabel}
             variant="outline"

@@ -1,4 +1,5 @@
 import { Text, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/fontScales';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -10,8 +11,16 @@ const NoticeStrip = ({ title, message, icon = 'alert-circle', tone = 'warning', 
     <View className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1 ${surface}`}>
       <Icon name={icon} tone={tone} />
       <View className="flex-1 py-2">
-        {title ? <Text className={`text-sm font-bold ${text}`}>{title}</Text> : null}
-        {message ? <Text className={`text-sm ${text}`}>{message}</Text> : null}
+        {title ? (
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm font-bold ${text}`}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm ${text}`}>
+            {message}
+          </Text>
+        ) : null}
       </View>
       {actions.map(({ label, onPress }) => (
         <Touchable
@@ -19,7 +28,12 @@ const NoticeStrip = ({ title, message, icon = 'alert-circle', tone = 'warning', 
           onPress={onPress}
           className="min-h-11 min-w-11 items-center justify-center"
         >
-          <Text className={`text-sm font-bold underline ${text}`}>{label}</Text>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={`text-sm font-bold underline ${text}`}
+          >
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>

@@ -1,5 +1,6 @@
 import { Text, View } from 'react-native';
 import { useIsOnline } from '../../store/connectionStore';
+import { MAX_FONT_SCALE } from '../../theme/fontScales';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
 
@@ -12,8 +13,12 @@ const OfflineBanner = () =>
       className={`flex-row items-center justify-center gap-2 px-4 py-1.5 ${surface}`}
     >
       <Icon name="cloud-off-outline" size={16} tone="warning" />
-      <Text className={`text-sm font-bold ${text}`}>Offline</Text>
-      <Text className={`shrink text-sm ${text}`}>Showing saved data</Text>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm font-bold ${text}`}>
+        Offline
+      </Text>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`shrink text-sm ${text}`}>
+        Showing saved data
+      </Text>
     </View>
   );
 

@@ -1,4 +1,5 @@
 import { Text, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../theme/fontScales';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -15,6 +16,7 @@ const RemovablePill = ({ label, icon, tone = 'action', description, onRemove }) 
     >
       {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
       <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         numberOfLines={1}
         className={`shrink text-sm font-medium ${PILL_TONE_CLASSES[tone].text}`}
       >

@@ -1,8 +1,9 @@
 import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { getDevice } from '../../services/device';
 import ScreenHeader from '../navigation/ScreenHeader';
 import { ScreenPlacementContext } from '../navigation/screenPlacement';
 import OfflineBanner from './OfflineBanner';
@@ -12,6 +13,7 @@ import OfflineBanner from './OfflineBanner';
  * `header` replaces the standard header; otherwise the other props go to ScreenHeader.
  */
 const Screen = ({ header, children, ...headerProps }) => {
+  const { AvoidingView } = getDevice().keyboard;
   const placement = useContext(ScreenPlacementContext);
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
@@ -20,20 +22,22 @@ const Screen = ({ header, children, ...headerProps }) => {
   const isBesideRail = placement !== 'stack' && isWideLayout;
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-card dark:bg-card-dark">
-      <View
-        className="flex-1 bg-page dark:bg-page-dark"
-        style={{
-          marginBottom: isAboveTabBar || isKeyboardVisible ? 0 : insets.bottom,
-          marginLeft: isBesideRail ? 0 : insets.left,
-          marginRight: insets.right,
-        }}
-      >
-        {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-        {placement === 'pane' ? null : <OfflineBanner />}
-        {children}
-      </View>
-    </KeyboardAvoidingView>
+    <View className="flex-1 bg-card dark:bg-card-dark">
+      <AvoidingView>
+        <View
+          className="flex-1 bg-page dark:bg-page-dark"
+          style={{
+            marginBottom: isAboveTabBar || isKeyboardVisible ? 0 : insets.bottom,
+            marginLeft: isBesideRail ? 0 : insets.left,
+            marginRight: insets.right,
+          }}
+        >
+          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          {placement === 'pane' ? null : <OfflineBanner />}
+          {children}
+        </View>
+      </AvoidingView>
+    </View>
   );
 };
 

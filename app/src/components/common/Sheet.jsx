@@ -1,8 +1,9 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import AppText from './AppText';
 import FooterBar from './FooterBar';
+import FormScrollView from './FormScrollView';
 import Gradient from './Gradient';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -28,9 +29,9 @@ const Sheet = ({ title, subtitle, onClose, footer, isPadded = true, children }) 
           </View>
           <IconButton variant="onGradient" icon="close" label="Close" onPress={onClose} />
         </Gradient>
-        <ScrollView className="shrink grow-0" tabIndex={0} keyboardShouldPersistTaps="handled">
+        <FormScrollView className="shrink grow-0" tabIndex={0}>
           <View className={isPadded ? 'gap-4 p-4' : 'py-2'}>{children}</View>
-        </ScrollView>
+        </FormScrollView>
         {footer ? <FooterBar>{footer}</FooterBar> : null}
       </View>
     </Overlay>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { getDevice } from '../../services/device';
 import AppButton from './AppButton';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -11,14 +12,17 @@ const BOTTOM_MARGIN = 84;
 const TOP_MARGIN = 92;
 
 const ToastHost = ({ position = 'bottom' }) => {
+  const { useKeyboardHeight } = getDevice().keyboard;
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const coveredHeight = Math.max(insets.bottom, useKeyboardHeight());
   return (
     <Toast
       config={TOAST_CONFIG}
       type="app"
       position={position}
       topOffset={insets.top + TOP_MARGIN}
-      bottomOffset={insets.bottom + BOTTOM_MARGIN}
+      bottomOffset={coveredHeight + BOTTOM_MARGIN}
       keyboardOffset={0}
     />
   );

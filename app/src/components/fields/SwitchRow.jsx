@@ -22,13 +22,15 @@ const SwitchRow = ({
         {description ? <AppText variant="meta">{description}</AppText> : null}
       </View>
       <Switch
-        aria-label={label}
+        // On a phone, Switch ignores aria-label.
+        accessibilityLabel={label}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={disabled}
         hitSlop={12}
         trackColor={{ false: palette.secondary, true: palette.action }}
         thumbColor={palette.inverse}
+        className="self-center"
         activeThumbColor={palette.inverse}
       />
     </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { MODULE_SHORTCUTS } from '../../constants/modules';
 import { openTabScreen } from '../../services/navigation';
+import { MAX_LABEL_FONT_SCALE } from '../../theme/fontScales';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import CountBadge from '../common/CountBadge';
@@ -17,7 +18,12 @@ const ModuleGrid = ({ summary }) => (
         onPress={() => openTabScreen(screen)}
         className="w-1/4 flex-col-reverse items-center gap-1.5 py-3"
       >
-        <AppText variant="meta" tone="label" className="text-center">
+        <AppText
+          variant="meta"
+          tone="label"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          className="text-center"
+        >
           {label}
         </AppText>
         <View>

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../store/connectionStore';
 import AppText from '../common/AppText';
+import FormScrollView from '../common/FormScrollView';
 import Gradient from '../common/Gradient';
 import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
@@ -13,11 +14,11 @@ const HeroScreen = ({ children, ...headerProps }) => {
   const isOnline = useIsOnline();
   return (
     <Screen header={<HeroHeader {...headerProps} />}>
-      <ScrollView className="flex-1" bounces={false}>
+      <FormScrollView className="flex-1" bounces={false}>
         {/* Offline, the banner ends the head, so nothing overlaps it. */}
         {isOnline ? <Gradient className="h-10" /> : <View className="h-14" />}
         <View className="-mt-10 w-full max-w-3xl gap-4 self-center px-4 pb-6">{children}</View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 };

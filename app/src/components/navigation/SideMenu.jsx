@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentMember } from '../../store/sessionStore';
@@ -13,6 +14,7 @@ const SideMenu = ({ label, onClose, children }) => {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={label} onClose={onClose}>
+      <StatusBar style="light" />
       <View
         className="w-[85%] max-w-sm flex-1 bg-card dark:bg-card-dark"
         style={{ paddingBottom: insets.bottom, paddingLeft: insets.left }}
@@ -33,7 +35,9 @@ const SideMenu = ({ label, onClose, children }) => {
             <IconButton variant="onGradient" icon="close" label="Close menu" onPress={onClose} />
           </View>
         </Gradient>
-        <ScrollView contentContainerClassName="p-2">{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-2">
+          {children}
+        </ScrollView>
       </View>
     </Overlay>
   );

@@ -2,12 +2,11 @@ import { View } from 'react-native';
 import { MODULE_SHORTCUTS, TABS } from '../../constants/modules';
 import { openTabScreen } from '../../services/navigation';
 import { useHomeValue } from '../../store/homeStore';
+import { MAX_LABEL_FONT_SCALE } from '../../theme/fontScales';
 import AppText from '../common/AppText';
 import CountBadge from '../common/CountBadge';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** The five tabs: a bar at the bottom, or with `isRail` a rail at the left. */
 const TabBar = ({ activeScreen, isRail, insets }) => {

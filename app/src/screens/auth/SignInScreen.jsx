@@ -1,10 +1,11 @@
 import { signInSchema } from '@intray/rules/accounts/schemas.js';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import LoginFields from '../../components/auth/LoginFields';
 import AppButton from '../../components/common/AppButton';
 import AppText from '../../components/common/AppText';
+import FormScrollView from '../../components/common/FormScrollView';
 import Logo from '../../components/common/Logo';
 import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
@@ -38,10 +39,7 @@ const SignInScreen = ({ navigation }) => {
 
   return (
     <Screen header={<View style={{ height: insets.top }} />}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow justify-center"
-      >
+      <FormScrollView contentContainerClassName="grow justify-center">
         <View className="w-full max-w-md gap-4 self-center p-6">
           <View className="mb-4 items-center gap-2">
             <Logo />
@@ -84,7 +82,7 @@ const SignInScreen = ({ navigation }) => {
             />
           </View>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 };

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { openScreen } from '../../../services/navigation';
 import { openSideMenu } from '../../../store/overlayStore';
-import { runAfterModalCloses } from '../../../utils/modals';
 import AppText from '../../common/AppText';
 import CountBadge from '../../common/CountBadge';
 import Divider from '../../common/Divider';
@@ -53,7 +52,7 @@ const MailFolderMenu = ({ folders, activeFolderId, onSelect, onClose }) => {
       <SideMenuItem
         label="Other modules"
         icon="view-grid-outline"
-        onPress={closeAndRun(() => runAfterModalCloses(openSideMenu))}
+        onPress={closeAndRun(openSideMenu)}
       />
       {isCreatingFolder ? <NewMailFolderSheet onClose={() => setIsCreatingFolder(false)} /> : null}
     </SideMenu>

@@ -29,13 +29,13 @@ const MODULE_SEEDERS = [
 
 /**
  * Fills an in-process `server` through its API. A seeder calls `setMinutesAgo` before each step,
- * so that the dates are relative to today.
+ * so that the dates are relative to today. `companyFields` override those of SAMPLE_COMPANY.
  */
-export async function seedSampleCompany(server) {
+export async function seedSampleCompany(server, companyFields) {
   const now = new Date();
   const setMinutesAgo = (minuteCount) => server.setTime(now - minuteCount * MINUTE_MS);
   await server.setTime(now - COMPANY_AGE_MS);
-  const organization = await seedOrganization(server);
+  const organization = await seedOrganization(server, companyFields);
   for (const seedModule of MODULE_SEEDERS) {
     await seedModule({ server, now, setMinutesAgo, ...organization });
   }

@@ -3,8 +3,8 @@ import { buildCompany } from '../localServer/companyBuilder.js';
 import { SAMPLE_COMPANY, SAMPLE_UNITS } from './people.js';
 
 /** Returns `{company, units, members}`: units by name, and signed-in members by user ID. */
-export async function seedOrganization(server) {
-  const company = await buildCompany(server, SAMPLE_COMPANY);
+export async function seedOrganization(server, companyFields) {
+  const company = await buildCompany(server, { ...SAMPLE_COMPANY, ...companyFields });
   const units = {};
   const members = { [company.admin.userId]: company.admin };
 

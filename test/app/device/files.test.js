@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { launchCameraAsync } from 'expo-image-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { downloads } from '../../../app/src/device/downloads';
 import { filePicker } from '../../../app/src/device/filePicker';
 
@@ -47,6 +47,16 @@ test('a camera photo without a name or size gets both', async () => {
   expect(await filePicker.takePhoto()).toMatchObject([{ name: 'Photo.jpg', sizeBytes: 7 }]);
 });
 
+test('a HEIC photo that the picker converted is named and typed as a JPEG', async () => {
+  const asset = {
+    uri: createCachedFile('copy.jpeg').uri,
+    fileName: 'Shelf.heic',
+    mimeType: 'image/heic',
+  };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  expect(await filePicker.pickPhotos()).toMatchObject([{ name: 'Shelf.jpg', mime: 'image/jpeg' }]);
+});
+
 test('a cancelled picker returns no files', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await filePicker.pickDocuments()).toEqual([]);
@@ -65,6 +75,16 @@ test('a refused download reports its HTTP status', async () => {
   jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(error);
   const download = downloads.downloadFile({ url: 'https://intray.test/f', name: 'a.txt' });
   await expect(download).rejects.toMatchObject({ status: 404 });
+});
+
+test('a file saved twice to one directory gets a second name', async () => {
+  const directory = new Directory(Paths.document, 'chosen');
+  directory.create();
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+  const { uri } = createCachedFile('Prices.csv');
+  await downloads.saveFile({ uri });
+  await downloads.saveFile({ uri });
+  expect(directory.list().map(({ name }) => name)).toEqual(['Prices.csv', 'Prices (2).csv']);
 });
 
 test('deleteAllDownloads leaves no downloaded file', async () => {

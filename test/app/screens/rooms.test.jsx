@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { mediaDevices } from 'react-native-webrtc';
 import { EchoSocket } from '../../fakes/EchoSocket';
@@ -63,6 +63,6 @@ test('a camera that opens after the member has left is released', async () => {
   await openRoom();
   await pressButton('Video');
   await pressButton('Back');
-  await act(async () => resolveStream(stream));
-  expect(stream.release).toHaveBeenCalledTimes(1);
+  resolveStream(stream);
+  await waitFor(() => expect(stream.release).toHaveBeenCalledTimes(1));
 });

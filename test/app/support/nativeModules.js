@@ -47,6 +47,11 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
+const { PermissionsAndroid } = require('react-native');
+
+jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -54,6 +59,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('react-native-pdf-light', () => ({ PdfUtil: { getPageCount: jest.fn(async () => 2) } }));
+jest.mock('react-native-pdf-light/Zoom', () => ({ ZoomPdfView: 'ZoomPdfView' }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
@@ -67,7 +79,4 @@ jest.mock('react-native-webrtc', () => ({
 jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn() }));
 
 // FlashList lays rows out from native measurements, so under Jest it would render none.
-jest.mock('@shopify/flash-list', () => ({
-  ...jest.requireActual('@shopify/flash-list'),
-  FlashList: require('react-native').FlatList,
-}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

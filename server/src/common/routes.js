@@ -6,6 +6,7 @@ import {
 } from '@intray/rules/limits.js';
 import { isUuid } from '@intray/rules/schemas.js';
 import { createForbiddenError, createNotFoundError } from '../lib/errors.js';
+import { runTransaction } from '../lib/transactions.js';
 import { validateInput } from '../lib/validation.js';
 import { authenticateToken, getBearerToken } from './sessions.js';
 
@@ -16,6 +17,8 @@ import { authenticateToken, getBearerToken } from './sessions.js';
  *   member who must still change their first password.
  * - `query` and `body` are yup schemas. Every URL parameter is a UUID.
  * - `handle({context, member, params, query, body, request, reply})` returns the response body.
+ * - `handleInTransaction` replaces `handle` if all the work is one transaction. It gets `tx` in
+ *   place of `context`.
  */
 export function registerRoutes(http, context, routes) {
   const limitWriteRate = http.rateLimit({
@@ -54,8 +57,7 @@ export function assertAccessLevel(member, access = 'member') {
 
 async function handleRequest(context, route, request, reply) {
   reply.header('cache-control', 'no-store');
-  const result = await route.handle({
-    context,
+  const result = await runHandler(context, route, {
     member: request.member,
     params: parseIdParams(request.params),
     query: route.query && validateInput(route.query, { ...request.query }),
@@ -64,6 +66,12 @@ async function handleRequest(context, route, request, reply) {
     reply,
   });
   return reply.sent ? reply : (result ?? {});
+}
+
+/** Calls the handler of a route or socket event with `input`. */
+export function runHandler(context, { handle, handleInTransaction }, input) {
+  if (handle) return handle({ context, ...input });
+  return runTransaction(context, (tx) => handleInTransaction({ tx, ...input }));
 }
 
 function parseIdParams(params) {

@@ -48,6 +48,9 @@ export const mapPage = ({ items, nextCursor }, presentItem) => ({
   nextCursor,
 });
 
+/** For a list with a fixed maximum length, which is returned whole. */
+export const toSinglePage = (items) => ({ items, nextCursor: null });
+
 export const encodeCursor = (keyValues) =>
   Buffer.from(JSON.stringify(keyValues)).toString('base64url');
 

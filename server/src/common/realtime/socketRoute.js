@@ -6,7 +6,7 @@ import { createInvalidError } from '../../lib/errors.js';
 import { reportError } from '../../lib/http/errorResponses.js';
 import { validateInput } from '../../lib/validation.js';
 import { runFeatureHooks } from '../hooks.js';
-import { assertAccessLevel } from '../routes.js';
+import { assertAccessLevel, runHandler } from '../routes.js';
 import { authenticateToken, getBearerToken } from '../sessions.js';
 import { sendFrame } from './connections.js';
 
@@ -19,8 +19,9 @@ const frameSchema = yup.object({
 
 /**
  * Serves /socket. A feature lists client events as `socketEvents: [{type, schema, handle}]`, with
- * `handle({context, member, connectionId, data})`. A frame with a `requestId` is answered by an
- * `ack` frame that holds the result; a refused frame is answered by an `error` frame.
+ * `handle({context, member, connectionId, data})` or, like a route, `handleInTransaction`.
+ * A frame with a `requestId` is answered by an `ack` frame that holds the result; a refused frame
+ * is answered by an `error` frame.
  */
 export function registerSocketRoute(http, context, registry) {
   const socketEvents = context.features.flatMap((feature) => feature.socketEvents ?? []);
@@ -81,8 +82,7 @@ async function handleFrame(context, socketEvents, connection, message) {
 
     const event = socketEvents.find(({ type }) => type === frame.type);
     if (!event) throw createInvalidError(`Unknown event type "${frame.type}"`);
-    const result = await event.handle({
-      context,
+    const result = await runHandler(context, event, {
       member: await authenticateToken(context, connection.token),
       connectionId: connection.id,
       data: validateInput(event.schema, frame.data),

@@ -8,16 +8,15 @@ import { assertNoFieldErrors } from '../../lib/validation.js';
 import { getAccount } from './account.js';
 import { revokePasswordCodes } from './passwordCodes.js';
 
-export const updateProfile = (context, member, { phone = null, mutedModules = null }) =>
-  runTransaction(context, async (tx) => {
-    await tx.db.execute(sql`
-      UPDATE members SET phone = coalesce(${phone}, phone),
-        muted_modules = coalesce(${mutedModules}, muted_modules)
-      WHERE id = ${member.id}`);
-    if (phone === null) publishToMembers(tx, [member.id], 'org.changed');
-    else publishToCompany(tx, member.companyId, 'org.changed');
-    return getAccount(tx, member.id);
-  });
+export async function updateProfile(tx, member, { phone = null, mutedModules = null }) {
+  await tx.db.execute(sql`
+    UPDATE members SET phone = coalesce(${phone}, phone),
+      muted_modules = coalesce(${mutedModules}, muted_modules)
+    WHERE id = ${member.id}`);
+  if (phone === null) publishToMembers(tx, [member.id], 'org.changed');
+  else publishToCompany(tx, member.companyId, 'org.changed');
+  return getAccount(tx, member.id);
+}
 
 export async function changeRecoveryEmail(context, member, { recoveryEmail, currentPassword }) {
   const company = await getCompany(context, member.companyId);

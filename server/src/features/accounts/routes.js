@@ -7,7 +7,6 @@ import {
 } from '@intray/rules/accounts/schemas.js';
 import { profileChangesSchema } from '@intray/rules/org/schemas.js';
 import { endSession } from '../../common/sessions.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { getAccount } from './account.js';
 import { changePassword } from './changePassword.js';
 import { redeemPasswordCode, requestPasswordCode } from './passwordRecovery.js';
@@ -28,7 +27,7 @@ export const accountRoutes = [
     url: '/auth/sign-out',
     summary: 'End this session',
     access: 'session',
-    handle: ({ context, member }) => runTransaction(context, (tx) => endSession(tx, member)),
+    handleInTransaction: ({ tx, member }) => endSession(tx, member),
   },
   {
     method: 'POST',
@@ -66,7 +65,7 @@ export const accountRoutes = [
     url: '/me',
     summary: 'Change my phone number or the modules that do not notify me',
     body: profileChangesSchema,
-    handle: ({ context, member, body }) => updateProfile(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => updateProfile(tx, member, body),
   },
   {
     method: 'PUT',

@@ -1,5 +1,6 @@
 import { companyChangesSchema, testMailSchema } from '@intray/rules/org/schemas.js';
 import { pageQuerySchema } from '@intray/rules/schemas.js';
+import { toSinglePage } from '../../lib/paging.js';
 import { listAuditEntries } from './auditLog.js';
 import { updateCompany } from './companySettings.js';
 import { sendTestMail } from './testMail.js';
@@ -18,7 +19,7 @@ export const companyRoutes = [
     method: 'GET',
     url: '/company/time-zones',
     summary: 'The time zones that a company can choose',
-    handle: () => ({ items: TIME_ZONES, nextCursor: null }),
+    handle: () => toSinglePage(TIME_ZONES),
   },
   {
     method: 'POST',

@@ -2,23 +2,21 @@ import { applyDecision, getCurrentApproverId, hasDecided } from '@intray/rules/a
 import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { markNotificationsRead } from '../../common/notifications.js';
 import { createConflictError, createForbiddenError } from '../../lib/errors.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { getReadableApproval } from './load.js';
 import { notifyAuthor, notifyCurrentApprover } from './notify.js';
 import { saveApproval } from './save.js';
 
-export const decideApproval = (context, member, id, decision) =>
-  runTransaction(context, async (tx) => {
-    const lockedApproval = await getReadableApproval(tx, member, id, { forUpdate: true });
-    assertCanDecide(lockedApproval, member, decision.version);
+export async function decideApproval(tx, member, id, decision) {
+  const lockedApproval = await getReadableApproval(tx, member, id, { forUpdate: true });
+  assertCanDecide(lockedApproval, member, decision.version);
 
-    const decidedApproval = applyDecision(lockedApproval, decision, tx.clock.now());
-    const approval = await saveApproval(tx, decidedApproval);
-    await markNotificationsRead(tx, member, { sourceIds: [id] });
-    if (approval.state === 'pending') await notifyCurrentApprover(tx, approval);
-    else await notifyAuthor(tx, approval, `${member.name} ${approval.state} “${approval.title}”`);
-    return approval;
-  });
+  const decidedApproval = applyDecision(lockedApproval, decision, tx.clock.now());
+  const approval = await saveApproval(tx, decidedApproval);
+  await markNotificationsRead(tx, member, { sourceIds: [id] });
+  if (approval.state === 'pending') await notifyCurrentApprover(tx, approval);
+  else await notifyAuthor(tx, approval, `${member.name} ${approval.state} “${approval.title}”`);
+  return approval;
+}
 
 function assertCanDecide(approval, member, version = approval.version) {
   if (approval.state !== 'pending' || hasDecided(approval, member.id)) {

@@ -27,7 +27,7 @@ export const approvalRoutes = [
     summary: 'Create an approval template',
     access: 'admin',
     body: templateSchema,
-    handle: ({ context, member, body }) => createTemplate(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createTemplate(tx, member, body),
   },
   {
     method: 'PUT',
@@ -35,14 +35,15 @@ export const approvalRoutes = [
     summary: 'Replace an approval template; existing documents do not change',
     access: 'admin',
     body: templateSchema,
-    handle: ({ context, member, params, body }) => updateTemplate(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      updateTemplate(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/approvals/templates/:id',
     summary: 'Delete an approval template; existing documents do not change',
     access: 'admin',
-    handle: ({ context, member, params }) => deleteTemplate(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteTemplate(tx, member, params.id),
   },
   {
     method: 'GET',
@@ -56,7 +57,7 @@ export const approvalRoutes = [
     url: '/approvals',
     summary: 'Submit a document; with its id and version, resubmit a withdrawn or returned one',
     body: submissionSchema,
-    handle: ({ context, member, body }) => submitApproval(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => submitApproval(tx, member, body),
   },
   {
     method: 'GET',
@@ -68,27 +69,28 @@ export const approvalRoutes = [
     method: 'DELETE',
     url: '/approvals/:id',
     summary: 'Delete my draft',
-    handle: ({ context, member, params }) => deleteDraft(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteDraft(tx, member, params.id),
   },
   {
     method: 'POST',
     url: '/approvals/:id/act',
     summary: 'Approve, reject or return a document at my step',
     body: decisionSchema,
-    handle: ({ context, member, params, body }) => decideApproval(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      decideApproval(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/approvals/:id/withdraw',
     summary: 'Withdraw my pending document before anyone decides',
-    handle: ({ context, member, params }) => withdrawApproval(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => withdrawApproval(tx, member, params.id),
   },
   {
     method: 'POST',
     url: '/approvals/:id/comments',
     summary: 'Comment on a document',
     body: commentSchema,
-    handle: ({ context, member, params, body }) =>
-      addApprovalComment(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      addApprovalComment(tx, member, params.id, body),
   },
 ];

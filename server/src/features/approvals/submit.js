@@ -13,7 +13,6 @@ import { attachFiles } from '../../common/files/attachments.js';
 import { requireActiveMembers } from '../../common/members.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createConflictError, createFieldError } from '../../lib/errors.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { assertNoFieldErrors } from '../../lib/validation.js';
 import { getReadableApproval, presentApproval } from './load.js';
 import { notifyCurrentApprover } from './notify.js';
@@ -21,16 +20,15 @@ import { saveApproval } from './save.js';
 import { getTemplate } from './templates.js';
 
 /** Submits a new document, or resubmits the withdrawn or returned one with `input.id`. */
-export const submitApproval = (context, author, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, author, 'approval', input.id);
-    if (isRepeat) return resubmitApproval(tx, author, input);
+export async function submitApproval(tx, author, input) {
+  const { id, isRepeat } = await claimRecordId(tx, author, 'approval', input.id);
+  if (isRepeat) return resubmitApproval(tx, author, input);
 
-    const template = await getTemplate(tx, author, input.templateId);
-    const definition = getTemplateDefinition(template, author.id);
-    const draft = { id, authorId: author.id, line: [], earlierDecisions: [] };
-    return startRound(tx, author, { ...draft, ...definition }, input);
-  });
+  const template = await getTemplate(tx, author, input.templateId);
+  const definition = getTemplateDefinition(template, author.id);
+  const draft = { id, authorId: author.id, line: [], earlierDecisions: [] };
+  return startRound(tx, author, { ...draft, ...definition }, input);
+}
 
 async function resubmitApproval(tx, author, input) {
   const approval = await getReadableApproval(tx, author, input.id, { forUpdate: true });

@@ -5,7 +5,6 @@ import { publishToCompany } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createInvalidError, createNotFoundError } from '../../lib/errors.js';
 import { queryPage } from '../../lib/paging.js';
-import { runTransaction } from '../../lib/transactions.js';
 
 const TEMPLATE_COLUMNS = raw(
   'id, company_id, name, fields, default_line, line_editable, created_at',
@@ -27,41 +26,38 @@ export async function getTemplate(context, member, id) {
   return template;
 }
 
-export const createTemplate = (context, admin, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, admin, 'approvalTemplate', input.id);
-    if (isRepeat) return getTemplate(tx, admin, id);
+export async function createTemplate(tx, admin, input) {
+  const { id, isRepeat } = await claimRecordId(tx, admin, 'approvalTemplate', input.id);
+  if (isRepeat) return getTemplate(tx, admin, id);
 
-    await assertBelowTemplateLimit(tx, admin.companyId);
-    await requireActiveMembers(tx, admin.companyId, input.defaultLine, 'defaultLine');
-    publishTemplateChange(tx, admin);
-    return tx.db.queryRow(sql`
-      INSERT INTO approval_templates (${TEMPLATE_COLUMNS})
-      VALUES (${id}, ${admin.companyId}, ${input.name}, ${JSON.stringify(input.fields)},
-        ${input.defaultLine}, ${input.lineEditable}, ${tx.clock.now()})
-      RETURNING ${TEMPLATE_COLUMNS}`);
-  });
+  await assertBelowTemplateLimit(tx, admin.companyId);
+  await requireActiveMembers(tx, admin.companyId, input.defaultLine, 'defaultLine');
+  publishTemplateChange(tx, admin);
+  return tx.db.queryRow(sql`
+    INSERT INTO approval_templates (${TEMPLATE_COLUMNS})
+    VALUES (${id}, ${admin.companyId}, ${input.name}, ${JSON.stringify(input.fields)},
+      ${input.defaultLine}, ${input.lineEditable}, ${tx.clock.now()})
+    RETURNING ${TEMPLATE_COLUMNS}`);
+}
 
-export const updateTemplate = (context, admin, id, input) =>
-  runTransaction(context, async (tx) => {
-    const template = await tx.db.queryRow(sql`
-      UPDATE approval_templates
-      SET name = ${input.name}, fields = ${JSON.stringify(input.fields)},
-        default_line = ${input.defaultLine}, line_editable = ${input.lineEditable}
-      WHERE id = ${id} AND company_id = ${admin.companyId}
-      RETURNING ${TEMPLATE_COLUMNS}`);
-    if (!template) throw createNotFoundError();
-    await requireActiveMembers(tx, admin.companyId, input.defaultLine, 'defaultLine');
-    publishTemplateChange(tx, admin);
-    return template;
-  });
+export async function updateTemplate(tx, admin, id, input) {
+  const template = await tx.db.queryRow(sql`
+    UPDATE approval_templates
+    SET name = ${input.name}, fields = ${JSON.stringify(input.fields)},
+      default_line = ${input.defaultLine}, line_editable = ${input.lineEditable}
+    WHERE id = ${id} AND company_id = ${admin.companyId}
+    RETURNING ${TEMPLATE_COLUMNS}`);
+  if (!template) throw createNotFoundError();
+  await requireActiveMembers(tx, admin.companyId, input.defaultLine, 'defaultLine');
+  publishTemplateChange(tx, admin);
+  return template;
+}
 
-export const deleteTemplate = (context, admin, id) =>
-  runTransaction(context, async (tx) => {
-    await getTemplate(tx, admin, id);
-    await tx.db.execute(sql`DELETE FROM approval_templates WHERE id = ${id}`);
-    publishTemplateChange(tx, admin);
-  });
+export async function deleteTemplate(tx, admin, id) {
+  await getTemplate(tx, admin, id);
+  await tx.db.execute(sql`DELETE FROM approval_templates WHERE id = ${id}`);
+  publishTemplateChange(tx, admin);
+}
 
 async function assertBelowTemplateLimit(tx, companyId) {
   const { templateCount } = await tx.db.queryRow(sql`

@@ -4,26 +4,23 @@ import { deleteScope } from '../../common/deleteScope.js';
 import { requireActiveMembers } from '../../common/members.js';
 import { deleteNotifications, notifyMembers } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { lockOwnFolder } from './folders.js';
 import { getArchiveItem, lockOwnItem } from './queries.js';
 
-export const updateArchiveItem = (context, member, itemId, { folderId, sharedWith }) =>
-  runTransaction(context, async (tx) => {
-    const item = await lockOwnItem(tx, member, itemId);
-    if (folderId !== undefined) await moveItem(tx, member, item, folderId);
-    if (sharedWith !== undefined) await shareItem(tx, member, item, sharedWith);
-    publishItemChange(tx, item, sharedWith);
-    return getArchiveItem(tx, member, itemId);
-  });
+export async function updateArchiveItem(tx, member, itemId, { folderId, sharedWith }) {
+  const item = await lockOwnItem(tx, member, itemId);
+  if (folderId !== undefined) await moveItem(tx, member, item, folderId);
+  if (sharedWith !== undefined) await shareItem(tx, member, item, sharedWith);
+  publishItemChange(tx, item, sharedWith);
+  return getArchiveItem(tx, member, itemId);
+}
 
-export const deleteArchiveItem = (context, member, itemId) =>
-  runTransaction(context, async (tx) => {
-    const item = await lockOwnItem(tx, member, itemId);
-    await tx.db.execute(sql`DELETE FROM archive_items WHERE id = ${itemId}`);
-    await deleteScope(tx, itemId);
-    publishItemChange(tx, item);
-  });
+export async function deleteArchiveItem(tx, member, itemId) {
+  const item = await lockOwnItem(tx, member, itemId);
+  await tx.db.execute(sql`DELETE FROM archive_items WHERE id = ${itemId}`);
+  await deleteScope(tx, itemId);
+  publishItemChange(tx, item);
+}
 
 async function moveItem(tx, owner, item, folderId) {
   if (folderId !== null) await lockOwnFolder(tx, owner, folderId);

@@ -10,18 +10,16 @@ const FOLDER_COLUMNS = raw(
   'f.id, f.name, (SELECT count(*) FROM archive_items WHERE folder_id = f.id) AS item_count',
 );
 
-export async function listFolders(context, member) {
-  const items = await context.db.queryRows(sql`
+export const listFolders = (context, member) =>
+  context.db.queryRows(sql`
     SELECT ${FOLDER_COLUMNS} FROM archive_folders f
     WHERE owner_id = ${member.id} ORDER BY lower(name)`);
-  return { items, nextCursor: null };
-}
 
 export const createFolder = (context, member, input) =>
   changeFolders(context, member, async (tx) => {
     const { id, isRepeat } = await claimRecordId(tx, member, 'archiveFolder', input.id);
     if (isRepeat) return lockOwnFolder(tx, member, id);
-    if ((await listFolders(tx, member)).items.length >= MAX_ARCHIVE_FOLDER_COUNT) {
+    if ((await listFolders(tx, member)).length >= MAX_ARCHIVE_FOLDER_COUNT) {
       throw createConflictError(`You can have at most ${MAX_ARCHIVE_FOLDER_COUNT} folders`);
     }
     return tx.db.queryRow(sql`

@@ -5,6 +5,7 @@ import {
   newArchiveItemSchema,
 } from '@intray/rules/archive/schemas.js';
 import { nameInputSchema } from '@intray/rules/schemas.js';
+import { toSinglePage } from '../../lib/paging.js';
 import { createArchiveItem } from './createItem.js';
 import { deleteArchiveItem, updateArchiveItem } from './editItem.js';
 import { createFolder, deleteFolder, listFolders, renameFolder } from './folders.js';
@@ -36,20 +37,20 @@ export const archiveRoutes = [
     url: '/archive/:id',
     summary: 'Move my item, or set whom it is shared with',
     body: archiveItemChangesSchema,
-    handle: ({ context, member, params, body }) =>
-      updateArchiveItem(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      updateArchiveItem(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/archive/:id',
     summary: 'Delete my item',
-    handle: ({ context, member, params }) => deleteArchiveItem(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteArchiveItem(tx, member, params.id),
   },
   {
     method: 'GET',
     url: '/archive/folders',
     summary: 'List my archive folders by name',
-    handle: ({ context, member }) => listFolders(context, member),
+    handle: async ({ context, member }) => toSinglePage(await listFolders(context, member)),
   },
   {
     method: 'POST',

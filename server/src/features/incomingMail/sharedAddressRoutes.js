@@ -1,4 +1,5 @@
 import { sharedAddressSchema } from '@intray/rules/incomingMail/schemas.js';
+import { toSinglePage } from '../../lib/paging.js';
 import {
   createSharedAddress,
   deleteSharedAddress,
@@ -12,10 +13,8 @@ export const sharedAddressRoutes = [
     url: '/shared-addresses',
     summary: 'The shared mail addresses of my company',
     access: 'admin',
-    handle: async ({ context, member }) => ({
-      items: await listSharedAddresses(context, member.companyId),
-      nextCursor: null,
-    }),
+    handle: async ({ context, member }) =>
+      toSinglePage(await listSharedAddresses(context, member.companyId)),
   },
   {
     method: 'POST',
@@ -23,7 +22,7 @@ export const sharedAddressRoutes = [
     summary: 'Map a shared address to members',
     access: 'admin',
     body: sharedAddressSchema,
-    handle: ({ context, member, body }) => createSharedAddress(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createSharedAddress(tx, member, body),
   },
   {
     method: 'PUT',
@@ -31,14 +30,14 @@ export const sharedAddressRoutes = [
     summary: 'Change a shared address or its members',
     access: 'admin',
     body: sharedAddressSchema,
-    handle: ({ context, member, params, body }) =>
-      updateSharedAddress(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      updateSharedAddress(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/shared-addresses/:id',
     summary: 'Delete a shared address',
     access: 'admin',
-    handle: ({ context, member, params }) => deleteSharedAddress(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteSharedAddress(tx, member, params.id),
   },
 ];

@@ -6,39 +6,35 @@ import { lockCompany } from '../../common/companies.js';
 import { requireActiveMembers } from '../../common/members.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError, createInvalidError, createNotFoundError } from '../../lib/errors.js';
-import { runTransaction } from '../../lib/transactions.js';
 
 export const listSharedAddresses = (context, companyId) =>
   context.db.queryRows(sql`
     SELECT id, address, member_ids FROM shared_addresses
     WHERE company_id = ${companyId} ORDER BY address`);
 
-export const createSharedAddress = (context, admin, fields) =>
-  runTransaction(context, async (tx) => {
-    const company = await lockCompany(tx, admin.companyId);
-    const { id, isRepeat } = await claimRecordId(tx, admin, 'sharedAddress', fields.id);
-    if (isRepeat) return getSharedAddress(tx, admin, id);
-    if ((await listSharedAddresses(tx, company.id)).length >= MAX_SHARED_ADDRESS_COUNT) {
-      throw createInvalidError(`You can have at most ${MAX_SHARED_ADDRESS_COUNT} shared addresses`);
-    }
-    return saveSharedAddress(tx, admin, company, { ...fields, id });
-  });
+export async function createSharedAddress(tx, admin, fields) {
+  const company = await lockCompany(tx, admin.companyId);
+  const { id, isRepeat } = await claimRecordId(tx, admin, 'sharedAddress', fields.id);
+  if (isRepeat) return getSharedAddress(tx, admin, id);
+  if ((await listSharedAddresses(tx, company.id)).length >= MAX_SHARED_ADDRESS_COUNT) {
+    throw createInvalidError(`You can have at most ${MAX_SHARED_ADDRESS_COUNT} shared addresses`);
+  }
+  return saveSharedAddress(tx, admin, company, { ...fields, id });
+}
 
-export const updateSharedAddress = (context, admin, id, fields) =>
-  runTransaction(context, async (tx) => {
-    const company = await lockCompany(tx, admin.companyId);
-    await getSharedAddress(tx, admin, id);
-    return saveSharedAddress(tx, admin, company, { ...fields, id });
-  });
+export async function updateSharedAddress(tx, admin, id, fields) {
+  const company = await lockCompany(tx, admin.companyId);
+  await getSharedAddress(tx, admin, id);
+  return saveSharedAddress(tx, admin, company, { ...fields, id });
+}
 
-export const deleteSharedAddress = (context, admin, id) =>
-  runTransaction(context, async (tx) => {
-    await lockCompany(tx, admin.companyId);
-    const { address } = await getSharedAddress(tx, admin, id);
-    await tx.db.execute(sql`DELETE FROM shared_addresses WHERE id = ${id}`);
-    const text = `Deleted the shared address ${address}`;
-    await recordAuditEntry(tx, admin, { action: 'sharedAddress.deleted', subjectId: id, text });
-  });
+export async function deleteSharedAddress(tx, admin, id) {
+  await lockCompany(tx, admin.companyId);
+  const { address } = await getSharedAddress(tx, admin, id);
+  await tx.db.execute(sql`DELETE FROM shared_addresses WHERE id = ${id}`);
+  const text = `Deleted the shared address ${address}`;
+  await recordAuditEntry(tx, admin, { action: 'sharedAddress.deleted', subjectId: id, text });
+}
 
 export const removeMemberFromSharedAddresses = (tx, member) =>
   tx.db.execute(sql`

@@ -25,7 +25,7 @@ export const noteRoutes = [
     url: '/notes',
     summary: 'Send or schedule a note',
     body: noteSchema,
-    handle: ({ context, member, body }) => sendNote(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => sendNote(tx, member, body),
   },
   {
     method: 'GET',
@@ -50,13 +50,13 @@ export const noteRoutes = [
     method: 'POST',
     url: '/notes/:id/read',
     summary: 'Mark a note as read',
-    handle: ({ context, member, params }) => markNoteRead(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => markNoteRead(tx, member, params.id),
   },
   {
     method: 'POST',
     url: '/notes/:id/cancel',
     summary: 'Cancel my scheduled note',
-    handle: ({ context, member, params }) => cancelNote(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => cancelNote(tx, member, params.id),
   },
   {
     method: 'POST',

@@ -7,25 +7,23 @@ import { publishToReaders } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError } from '../../lib/errors.js';
 import { enqueueJobs } from '../../lib/jobs.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { deliverNote, noteDeliveryJob } from './deliver.js';
 import { getNote, NOTE_COLUMNS } from './load.js';
 
 /** Delivers a note now, or schedules it for `input.scheduledAt`. */
-export const sendNote = (context, sender, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, sender, 'note', input.id);
-    if (isRepeat) return getNote(tx, sender, id);
+export async function sendNote(tx, sender, input) {
+  const { id, isRepeat } = await claimRecordId(tx, sender, 'note', input.id);
+  if (isRepeat) return getNote(tx, sender, id);
 
-    const sendTimeError = input.scheduledAt && getSendTimeError(input.scheduledAt, tx.clock.now());
-    if (sendTimeError) throw createFieldError('scheduledAt', sendTimeError);
-    await requireActiveMembers(tx, sender.companyId, input.recipientIds, 'recipientIds');
+  const sendTimeError = input.scheduledAt && getSendTimeError(input.scheduledAt, tx.clock.now());
+  if (sendTimeError) throw createFieldError('scheduledAt', sendTimeError);
+  await requireActiveMembers(tx, sender.companyId, input.recipientIds, 'recipientIds');
 
-    const note = await insertNote(tx, sender, { ...input, id });
-    if (note.scheduledAt) await scheduleNote(tx, note);
-    else await deliverNote(tx, note, sender);
-    return getNote(tx, sender, id);
-  });
+  const note = await insertNote(tx, sender, { ...input, id });
+  if (note.scheduledAt) await scheduleNote(tx, note);
+  else await deliverNote(tx, note, sender);
+  return getNote(tx, sender, id);
+}
 
 async function insertNote(tx, sender, input) {
   const { id, recipientIds, body, secure, attachmentIds } = input;

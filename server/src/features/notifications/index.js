@@ -2,7 +2,6 @@ import { MAX_PAGE_SIZE } from '@intray/rules/limits.js';
 import { NOTIFICATION_MODULES } from '@intray/rules/modules.js';
 import { createSetSchema, idSchema, pageQuerySchema, yup } from '@intray/rules/schemas.js';
 import { markNotificationsRead } from '../../common/notifications.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { countUnreadNotifications, listNotifications, loadNotificationEvent } from './feed.js';
 
 export const notificationsFeature = {
@@ -19,8 +18,7 @@ export const notificationsFeature = {
       url: '/notifications/read',
       summary: 'Mark notifications as read; without ids, all of them',
       body: yup.object({ ids: createSetSchema(idSchema, MAX_PAGE_SIZE) }),
-      handle: ({ context, member, body }) =>
-        runTransaction(context, (tx) => markNotificationsRead(tx, member, body)),
+      handleInTransaction: ({ tx, member, body }) => markNotificationsRead(tx, member, body),
     },
   ],
   eventLoaders: { 'notification.new': loadNotificationEvent },

@@ -4,31 +4,27 @@ import { requireActiveMembers } from '../../common/members.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError, createInvalidError, createNotFoundError } from '../../lib/errors.js';
-import { runTransaction } from '../../lib/transactions.js';
 
-export const createGroup = (context, owner, { id: requestedId, name, memberIds = [] }) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, owner, 'group', requestedId);
-    if (isRepeat) return lockGroup(tx, owner, id);
-    await requireActiveMembers(tx, owner.companyId, memberIds, 'memberIds');
-    return saveGroup(tx, owner, { id, name, memberIds });
-  });
+export async function createGroup(tx, owner, { id: requestedId, name, memberIds = [] }) {
+  const { id, isRepeat } = await claimRecordId(tx, owner, 'group', requestedId);
+  if (isRepeat) return lockGroup(tx, owner, id);
+  await requireActiveMembers(tx, owner.companyId, memberIds, 'memberIds');
+  return saveGroup(tx, owner, { id, name, memberIds });
+}
 
-export const updateGroup = (context, owner, groupId, changes) =>
-  runTransaction(context, async (tx) => {
-    const before = await lockGroup(tx, owner, groupId);
-    const group = { ...before, ...changes };
-    const addedIds = group.memberIds.filter((id) => !before.memberIds.includes(id));
-    await requireActiveMembers(tx, owner.companyId, addedIds, 'memberIds');
-    return saveGroup(tx, owner, group);
-  });
+export async function updateGroup(tx, owner, groupId, changes) {
+  const before = await lockGroup(tx, owner, groupId);
+  const group = { ...before, ...changes };
+  const addedIds = group.memberIds.filter((id) => !before.memberIds.includes(id));
+  await requireActiveMembers(tx, owner.companyId, addedIds, 'memberIds');
+  return saveGroup(tx, owner, group);
+}
 
-export const deleteGroup = (context, owner, groupId) =>
-  runTransaction(context, async (tx) => {
-    await lockGroup(tx, owner, groupId);
-    await tx.db.execute(sql`DELETE FROM my_groups WHERE id = ${groupId}`);
-    publishToMembers(tx, [owner.id], 'org.changed');
-  });
+export async function deleteGroup(tx, owner, groupId) {
+  await lockGroup(tx, owner, groupId);
+  await tx.db.execute(sql`DELETE FROM my_groups WHERE id = ${groupId}`);
+  publishToMembers(tx, [owner.id], 'org.changed');
+}
 
 export const listGroups = (context, owner) =>
   context.db.queryRows(sql`

@@ -14,19 +14,19 @@ export const orgRoutes = [
     url: '/org/groups',
     summary: 'Create a My Group',
     body: newGroupSchema,
-    handle: ({ context, member, body }) => createGroup(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createGroup(tx, member, body),
   },
   {
     method: 'PATCH',
     url: '/org/groups/:id',
     summary: 'Rename a My Group or replace its members',
     body: groupChangesSchema,
-    handle: ({ context, member, params, body }) => updateGroup(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) => updateGroup(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/org/groups/:id',
     summary: 'Delete a My Group',
-    handle: ({ context, member, params }) => deleteGroup(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteGroup(tx, member, params.id),
   },
 ];

@@ -7,47 +7,44 @@ import { getMember, requireActiveMembers } from '../../common/members.js';
 import { deleteNotifications, notifyMembers } from '../../common/notifications.js';
 import { publishToMembers, publishToReaders } from '../../common/realtime/publish.js';
 import { createForbiddenError, createNotFoundError } from '../../lib/errors.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { recordActivity } from './activity.js';
 import { getProjectDetail, lockProject } from './queries.js';
 
 const MAX_LISTED_NAME_COUNT = 5;
 
-export const addProjectMembers = (context, actor, projectId, memberIds) =>
-  runTransaction(context, async (tx) => {
-    const project = await lockProject(tx, actor, projectId);
-    const members = await requireActiveMembers(tx, actor.companyId, memberIds, 'memberIds');
-    const addedIds = await addReaders(tx, projectId, memberIds);
-    if (addedIds.length > 0) {
-      const addedMembers = members.filter(({ id }) => addedIds.includes(id));
-      await recordActivity(tx, actor, projectId, `added ${formatMemberList(addedMembers)}`);
-      await notifyMembers(tx, addedIds, {
-        module: 'project',
-        sourceId: projectId,
-        text: `${actor.name} added you to ${project.name}`,
-      });
-    }
-    return getProjectDetail(tx, actor, projectId);
-  });
+export async function addProjectMembers(tx, actor, projectId, memberIds) {
+  const project = await lockProject(tx, actor, projectId);
+  const members = await requireActiveMembers(tx, actor.companyId, memberIds, 'memberIds');
+  const addedIds = await addReaders(tx, projectId, memberIds);
+  if (addedIds.length > 0) {
+    const addedMembers = members.filter(({ id }) => addedIds.includes(id));
+    await recordActivity(tx, actor, projectId, `added ${formatMemberList(addedMembers)}`);
+    await notifyMembers(tx, addedIds, {
+      module: 'project',
+      sourceId: projectId,
+      text: `${actor.name} added you to ${project.name}`,
+    });
+  }
+  return getProjectDetail(tx, actor, projectId);
+}
 
 /** Removes `memberId`, who may be the actor. A project is deleted when its last member leaves. */
-export const removeProjectMember = (context, actor, projectId, memberId) =>
-  runTransaction(context, async (tx) => {
-    const project = await lockProject(tx, actor, projectId);
-    if (!project.memberIds.includes(memberId)) throw createNotFoundError();
-    if (!canRemoveProjectMember(project, actor.id, memberId)) {
-      throw createForbiddenError('Only the person who created the project can remove others');
-    }
-    publishToMembers(tx, [memberId], 'project.changed', { id: projectId });
-    if (project.memberIds.length === 1) return deleteProject(tx, projectId);
+export async function removeProjectMember(tx, actor, projectId, memberId) {
+  const project = await lockProject(tx, actor, projectId);
+  if (!project.memberIds.includes(memberId)) throw createNotFoundError();
+  if (!canRemoveProjectMember(project, actor.id, memberId)) {
+    throw createForbiddenError('Only the person who created the project can remove others');
+  }
+  publishToMembers(tx, [memberId], 'project.changed', { id: projectId });
+  if (project.memberIds.length === 1) return deleteProject(tx, projectId);
 
-    const member = await getMember(tx, memberId);
-    await removeReaders(tx, [projectId], [memberId]);
-    await deleteNotifications(tx, projectId, [memberId]);
-    const text = memberId === actor.id ? 'left the project' : `removed ${member.name}`;
-    await recordActivity(tx, actor, projectId, text);
-    await unassignOpenTasks(tx, project, member);
-  });
+  const member = await getMember(tx, memberId);
+  await removeReaders(tx, [projectId], [memberId]);
+  await deleteNotifications(tx, projectId, [memberId]);
+  const text = memberId === actor.id ? 'left the project' : `removed ${member.name}`;
+  await recordActivity(tx, actor, projectId, text);
+  await unassignOpenTasks(tx, project, member);
+}
 
 /** The member stays a reader, so that reactivating them restores their projects. */
 export async function unassignDeactivatedMember(tx, member) {

@@ -26,7 +26,7 @@ export const projectRoutes = [
     url: '/projects',
     summary: 'Create a project',
     body: newProjectSchema,
-    handle: ({ context, member, body }) => createProject(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createProject(tx, member, body),
   },
   {
     method: 'GET',
@@ -46,52 +46,53 @@ export const projectRoutes = [
     url: '/projects/:id',
     summary: 'Rename a project',
     body: nameInputSchema,
-    handle: ({ context, member, params, body }) =>
-      renameProject(context, member, params.id, body.name),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      renameProject(tx, member, params.id, body.name),
   },
   {
     method: 'POST',
     url: '/projects/:id/members',
     summary: 'Add members to a project',
     body: projectMembersSchema,
-    handle: ({ context, member, params, body }) =>
-      addProjectMembers(context, member, params.id, body.memberIds),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      addProjectMembers(tx, member, params.id, body.memberIds),
   },
   {
     method: 'DELETE',
     url: '/projects/:id/members/:memberId',
     summary: 'Leave a project or remove a member; their open tasks become unassigned',
-    handle: ({ context, member, params }) =>
-      removeProjectMember(context, member, params.id, params.memberId),
+    handleInTransaction: ({ tx, member, params }) =>
+      removeProjectMember(tx, member, params.id, params.memberId),
   },
   {
     method: 'POST',
     url: '/projects/:id/tasks',
     summary: 'Add a task',
     body: newTaskSchema,
-    handle: ({ context, member, params, body }) => createTask(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) => createTask(tx, member, params.id, body),
   },
   {
     method: 'PATCH',
     url: '/projects/:id/tasks/:taskId',
     summary: 'Change the title, status, assignee or due date of a task',
     body: taskChangesSchema,
-    handle: ({ context, member, params, body }) =>
-      updateTask(context, member, params.id, params.taskId, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      updateTask(tx, member, params.id, params.taskId, body),
   },
   {
     method: 'DELETE',
     url: '/projects/:id/tasks/:taskId',
     summary: 'Delete a task',
-    handle: ({ context, member, params }) => deleteTask(context, member, params.id, params.taskId),
+    handleInTransaction: ({ tx, member, params }) =>
+      deleteTask(tx, member, params.id, params.taskId),
   },
   {
     method: 'POST',
     url: '/projects/:id/comments',
     summary: 'Comment on a project',
     body: commentSchema,
-    handle: ({ context, member, params, body }) =>
-      addProjectComment(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      addProjectComment(tx, member, params.id, body),
   },
   {
     method: 'GET',

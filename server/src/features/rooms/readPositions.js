@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
 import { markNotificationsRead } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { lockMemberRoom } from './roomAccess.js';
 
 // A badge shows "99+" from here on, so counting stops here in each room.
@@ -32,19 +31,18 @@ export const advanceSenderPosition = (tx, room, senderId) =>
     WHERE room_id = ${room.id} AND member_id = ${senderId} AND read_sequence = ${room.lastSequence}`);
 
 /** Also marks as read the notifications about the room and about the mentions up to `sequence`. */
-export const markRoomRead = (context, member, roomId, sequence = Infinity) =>
-  runTransaction(context, async (tx) => {
-    const room = await lockMemberRoom(tx, member, roomId);
-    const readSequence = Math.min(sequence, room.lastSequence);
-    const mentions = await listUnreadMentions(tx, member, roomId, readSequence);
-    await markNotificationsRead(tx, member, {
-      sourceIds: [roomId, ...mentions.map(({ id }) => id)],
-    });
-    const changedCount = await tx.db.execute(sql`
-      UPDATE room_read_positions SET read_sequence = ${readSequence}
-      WHERE room_id = ${roomId} AND member_id = ${member.id} AND read_sequence < ${readSequence}`);
-    if (changedCount > 0) publishToMembers(tx, [member.id], 'room.changed', { id: roomId });
+export async function markRoomRead(tx, member, roomId, sequence = Infinity) {
+  const room = await lockMemberRoom(tx, member, roomId);
+  const readSequence = Math.min(sequence, room.lastSequence);
+  const mentions = await listUnreadMentions(tx, member, roomId, readSequence);
+  await markNotificationsRead(tx, member, {
+    sourceIds: [roomId, ...mentions.map(({ id }) => id)],
   });
+  const changedCount = await tx.db.execute(sql`
+    UPDATE room_read_positions SET read_sequence = ${readSequence}
+    WHERE room_id = ${roomId} AND member_id = ${member.id} AND read_sequence < ${readSequence}`);
+  if (changedCount > 0) publishToMembers(tx, [member.id], 'room.changed', { id: roomId });
+}
 
 const listUnreadMentions = (context, member, roomId, maxSequence) =>
   context.db.queryRows(sql`

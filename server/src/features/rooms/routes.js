@@ -26,7 +26,7 @@ export const roomRoutes = [
     url: '/rooms',
     summary: 'Create a room',
     body: roomSchema,
-    handle: ({ context, member, body }) => createRoom(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createRoom(tx, member, body),
   },
   {
     method: 'GET',
@@ -39,14 +39,14 @@ export const roomRoutes = [
     url: '/rooms/:id/members',
     summary: 'Add members to a room',
     body: addedMembersSchema,
-    handle: ({ context, member, params, body }) =>
-      addRoomMembers(context, member, params.id, body.memberIds),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      addRoomMembers(tx, member, params.id, body.memberIds),
   },
   {
     method: 'POST',
     url: '/rooms/:id/leave',
     summary: 'Leave a room',
-    handle: ({ context, member, params }) => leaveRoom(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => leaveRoom(tx, member, params.id),
   },
   {
     method: 'GET',
@@ -60,15 +60,15 @@ export const roomRoutes = [
     url: '/rooms/:id/messages',
     summary: 'Send a message',
     body: messageSchema,
-    handle: ({ context, member, params, body }) => sendMessage(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) => sendMessage(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/rooms/:id/read',
     summary: 'Mark messages as read up to a sequence; without one, all of them',
     body: readPositionSchema,
-    handle: ({ context, member, params, body }) =>
-      markRoomRead(context, member, params.id, body.sequence),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      markRoomRead(tx, member, params.id, body.sequence),
   },
   {
     method: 'GET',

@@ -4,36 +4,34 @@ import { notifyMentions } from '../../common/mentions.js';
 import { publishToReaders } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { indexItem } from '../../common/search/indexing.js';
-import { runTransaction } from '../../lib/transactions.js';
 import { getMessage } from './messageHistory.js';
 import { advanceSenderPosition } from './readPositions.js';
 import { lockMemberRoom } from './roomAccess.js';
 
-export const sendMessage = (context, sender, roomId, input) =>
-  runTransaction(context, async (tx) => {
-    const room = await lockMemberRoom(tx, sender, roomId);
-    const { id, isRepeat } = await claimRecordId(tx, sender, 'chatMessage', input.id);
-    if (isRepeat) return getMessage(tx, roomId, id);
+export async function sendMessage(tx, sender, roomId, input) {
+  const room = await lockMemberRoom(tx, sender, roomId);
+  const { id, isRepeat } = await claimRecordId(tx, sender, 'chatMessage', input.id);
+  if (isRepeat) return getMessage(tx, roomId, id);
 
-    if (input.attachmentId) {
-      await attachFiles(tx, sender, { itemId: id, scopeId: roomId, fileIds: [input.attachmentId] });
-    }
-    const mentionIds = await notifyMentions(tx, sender, {
-      scopeId: roomId,
-      scopeTitle: room.name,
-      sourceId: id,
-      link: createMessageLink(roomId, id),
-      text: input.text,
-      mentionIds: input.mentionIds,
-    });
-    await insertMessage(tx, sender, room, { ...input, id, mentionIds });
-    await advanceSenderPosition(tx, room, sender.id);
-
-    const message = await getMessage(tx, roomId, id);
-    await indexMessage(tx, room, message);
-    publishToReaders(tx, roomId, 'message.new', { roomId, id });
-    return message;
+  if (input.attachmentId) {
+    await attachFiles(tx, sender, { itemId: id, scopeId: roomId, fileIds: [input.attachmentId] });
+  }
+  const mentionIds = await notifyMentions(tx, sender, {
+    scopeId: roomId,
+    scopeTitle: room.name,
+    sourceId: id,
+    link: createMessageLink(roomId, id),
+    text: input.text,
+    mentionIds: input.mentionIds,
   });
+  await insertMessage(tx, sender, room, { ...input, id, mentionIds });
+  await advanceSenderPosition(tx, room, sender.id);
+
+  const message = await getMessage(tx, roomId, id);
+  await indexMessage(tx, room, message);
+  publishToReaders(tx, roomId, 'message.new', { roomId, id });
+  return message;
+}
 
 function insertMessage(tx, sender, room, { id, text, emoticonId, mentionIds, attachmentId }) {
   const sequence = room.lastSequence + 1;

@@ -14,13 +14,13 @@ export const roomSocketEvents = [
   {
     type: 'message.send',
     schema: socketMessageSchema,
-    handle: ({ context, member, data }) => sendMessage(context, member, data.roomId, data),
+    handleInTransaction: ({ tx, member, data }) => sendMessage(tx, member, data.roomId, data),
   },
   {
     type: 'meeting.join',
     schema: mediaStateSchema,
-    handle: ({ context, member, connectionId, data }) =>
-      joinMeeting(context, member, connectionId, data),
+    handleInTransaction: ({ tx, member, connectionId, data }) =>
+      joinMeeting(tx, member, connectionId, data),
   },
   {
     type: 'meeting.leave',
@@ -30,12 +30,12 @@ export const roomSocketEvents = [
   {
     type: 'meeting.media',
     schema: mediaStateSchema,
-    handle: ({ context, member, connectionId, data }) =>
-      setMediaState(context, member, connectionId, data),
+    handleInTransaction: ({ tx, member, connectionId, data }) =>
+      setMediaState(tx, member, connectionId, data),
   },
   {
     type: 'meeting.signal',
     schema: signalSchema,
-    handle: ({ context, connectionId, data }) => relaySignal(context, connectionId, data),
+    handleInTransaction: ({ tx, connectionId, data }) => relaySignal(tx, connectionId, data),
   },
 ];

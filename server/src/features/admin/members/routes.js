@@ -29,6 +29,6 @@ export const memberRoutes = [
     method: 'POST',
     url: '/org/members/:id/unlock',
     summary: 'Lift the lock that failed sign-ins caused',
-    handle: ({ context, member, params }) => unlockMember(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => unlockMember(tx, member, params.id),
   },
 ];

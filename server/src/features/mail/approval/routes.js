@@ -1,5 +1,4 @@
 import { mailDecisionSchema } from '@intray/rules/mail/schemas.js';
-import { createItemActionHandler } from '../routeHandlers.js';
 import { decideMail } from './decide.js';
 import { getReview } from './review.js';
 
@@ -15,6 +14,6 @@ export const approvalRoutes = [
     url: '/mail/:id/act',
     summary: 'Approve or reject a mail',
     body: mailDecisionSchema,
-    handle: createItemActionHandler(decideMail),
+    handleInTransaction: ({ tx, member, params, body }) => decideMail(tx, member, params.id, body),
   },
 ];

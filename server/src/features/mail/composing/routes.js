@@ -1,9 +1,5 @@
 import { mailDraftSchema, mailSubmitSchema, signatureSchema } from '@intray/rules/mail/schemas.js';
-import {
-  createActionHandler,
-  createItemActionHandler,
-  createListHandler,
-} from '../routeHandlers.js';
+import { toSinglePage } from '../../../lib/paging.js';
 import { listRecentAddresses } from './recentAddresses.js';
 import { saveDraft } from './saveDraft.js';
 import { getSignature, setSignature } from './signature.js';
@@ -15,7 +11,7 @@ export const composingRoutes = [
     url: '/mail/:id',
     summary: 'Save a draft',
     body: mailDraftSchema,
-    handle: createItemActionHandler(saveDraft),
+    handleInTransaction: ({ tx, member, params, body }) => saveDraft(tx, member, params.id, body),
   },
   {
     method: 'POST',
@@ -35,12 +31,12 @@ export const composingRoutes = [
     url: '/mail/signature',
     summary: 'Set my signature',
     body: signatureSchema,
-    handle: createActionHandler(setSignature),
+    handleInTransaction: ({ tx, member, body }) => setSignature(tx, member, body),
   },
   {
     method: 'GET',
     url: '/mail/recent-addresses',
     summary: 'List the outside addresses that I last wrote to',
-    handle: createListHandler(listRecentAddresses),
+    handle: async ({ context, member }) => toSinglePage(await listRecentAddresses(context, member)),
   },
 ];

@@ -1,4 +1,3 @@
-import { createItemActionHandler } from '../routeHandlers.js';
 import { recallMail } from './recall.js';
 import { retryMail } from './retry.js';
 
@@ -7,12 +6,12 @@ export const deliveryRoutes = [
     method: 'POST',
     url: '/mail/:id/retry',
     summary: 'Retry the failed deliveries of a mail',
-    handle: createItemActionHandler(retryMail),
+    handleInTransaction: ({ tx, member, params }) => retryMail(tx, member, params.id),
   },
   {
     method: 'POST',
     url: '/mail/:id/recall',
     summary: 'Recall a mail from the members who have not read it',
-    handle: createItemActionHandler(recallMail),
+    handleInTransaction: ({ tx, member, params }) => recallMail(tx, member, params.id),
   },
 ];

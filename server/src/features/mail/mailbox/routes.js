@@ -7,11 +7,7 @@ import {
   mailSelectionSchema,
 } from '@intray/rules/mail/schemas.js';
 import { nameInputSchema } from '@intray/rules/schemas.js';
-import {
-  createActionHandler,
-  createItemActionHandler,
-  createListHandler,
-} from '../routeHandlers.js';
+import { toSinglePage } from '../../../lib/paging.js';
 import { blockSender, listBlockedSenders, unblockSender } from './blockedSenders.js';
 import { changeMail } from './changeMail.js';
 import { deleteTrashedMail, discardDraft, emptyTrash } from './deleteMail.js';
@@ -32,77 +28,78 @@ export const mailboxRoutes = [
     url: '/mail',
     summary: 'Mark mail as read or starred, or move it',
     body: mailChangeSchema,
-    handle: createActionHandler(changeMail),
+    handleInTransaction: ({ tx, member, body }) => changeMail(tx, member, body),
   },
   {
     method: 'POST',
     url: '/mail/restore',
     summary: 'Restore mail from Trash, or undo a move',
     body: mailRestoreSchema,
-    handle: createActionHandler(restoreMail),
+    handleInTransaction: ({ tx, member, body }) => restoreMail(tx, member, body),
   },
   {
     method: 'POST',
     url: '/mail/trash/delete',
     summary: 'Delete mail in Trash for good',
     body: mailSelectionSchema,
-    handle: createActionHandler(deleteTrashedMail),
+    handleInTransaction: ({ tx, member, body }) => deleteTrashedMail(tx, member, body),
   },
   {
     method: 'POST',
     url: '/mail/trash/empty',
     summary: 'Empty Trash',
-    handle: createActionHandler(emptyTrash),
+    handleInTransaction: ({ tx, member }) => emptyTrash(tx, member),
   },
   {
     method: 'DELETE',
     url: '/mail/:id',
     summary: 'Discard a draft',
-    handle: createItemActionHandler(discardDraft),
+    handleInTransaction: ({ tx, member, params }) => discardDraft(tx, member, params.id),
   },
   {
     method: 'GET',
     url: '/mail/folders',
     summary: 'List my folders with their counts',
-    handle: createListHandler(listFolders),
+    handle: async ({ context, member }) => toSinglePage(await listFolders(context, member)),
   },
   {
     method: 'POST',
     url: '/mail/folders',
     summary: 'Create a folder',
     body: mailFolderSchema,
-    handle: createActionHandler(createFolder),
+    handleInTransaction: ({ tx, member, body }) => createFolder(tx, member, body),
   },
   {
     method: 'PATCH',
     url: '/mail/folders/:id',
     summary: 'Rename a folder',
     body: nameInputSchema,
-    handle: createItemActionHandler(renameFolder),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      renameFolder(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/mail/folders/:id',
     summary: 'Delete a folder and keep its mail',
-    handle: createItemActionHandler(deleteFolder),
+    handleInTransaction: ({ tx, member, params }) => deleteFolder(tx, member, params.id),
   },
   {
     method: 'GET',
     url: '/mail/blocked-senders',
     summary: 'List my blocked senders',
-    handle: createListHandler(listBlockedSenders),
+    handle: async ({ context, member }) => toSinglePage(await listBlockedSenders(context, member)),
   },
   {
     method: 'POST',
     url: '/mail/blocked-senders',
     summary: 'Send future outside mail from an address to Junk',
     body: blockedSenderSchema,
-    handle: createActionHandler(blockSender),
+    handleInTransaction: ({ tx, member, body }) => blockSender(tx, member, body),
   },
   {
     method: 'DELETE',
     url: '/mail/blocked-senders/:id',
     summary: 'Unblock a sender',
-    handle: createItemActionHandler(unblockSender),
+    handleInTransaction: ({ tx, member, params }) => unblockSender(tx, member, params.id),
   },
 ];

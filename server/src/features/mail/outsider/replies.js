@@ -8,7 +8,6 @@ import { assertCanAttach, storeUpload } from '../../../common/files/fileAccess.j
 import { getMember } from '../../../common/members.js';
 import { claimRecordId } from '../../../common/recordIds.js';
 import { createConflictError } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { writeDeliveries } from '../delivery/startDeliveries.js';
 import { insertExternalMail } from '../receiving/insertExternalMail.js';
 import { decodeContent } from '../records/content.js';
@@ -26,25 +25,24 @@ export async function uploadReplyFile(context, unlockToken, request) {
 }
 
 /** Delivers an outsider's reply to the sender, as secure mail with the same password. */
-export const sendReply = (context, unlockToken, input) =>
-  runTransaction(context, async (tx) => {
-    const link = await getUnlockedLink(tx, unlockToken);
-    await lockMailRow(tx, link.mail.id);
-    const { id, isRepeat } = await claimRecordId(tx, toPrincipal(link), 'mail', input.id);
-    if (!isRepeat) await insertReply(tx, link, { ...input, id });
-    const replies = await listReplies(tx, link);
-    if (replies.length > MAX_REPLIES_PER_LINK) {
-      throw createLimitError(`${MAX_REPLIES_PER_LINK} replies`);
-    }
-    const reply = replies.find((candidate) => candidate.id === id);
-    if (!hasSameContent(reply, input)) {
-      throw createConflictError(
-        'An earlier version of this reply was already sent',
-        MAIL_ERROR_CODES.alreadySent,
-      );
-    }
-    return reply;
-  });
+export async function sendReply(tx, unlockToken, input) {
+  const link = await getUnlockedLink(tx, unlockToken);
+  await lockMailRow(tx, link.mail.id);
+  const { id, isRepeat } = await claimRecordId(tx, toPrincipal(link), 'mail', input.id);
+  if (!isRepeat) await insertReply(tx, link, { ...input, id });
+  const replies = await listReplies(tx, link);
+  if (replies.length > MAX_REPLIES_PER_LINK) {
+    throw createLimitError(`${MAX_REPLIES_PER_LINK} replies`);
+  }
+  const reply = replies.find((candidate) => candidate.id === id);
+  if (!hasSameContent(reply, input)) {
+    throw createConflictError(
+      'An earlier version of this reply was already sent',
+      MAIL_ERROR_CODES.alreadySent,
+    );
+  }
+  return reply;
+}
 
 const hasSameContent = (reply, input) =>
   reply?.body === input.body &&

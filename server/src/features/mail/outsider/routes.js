@@ -44,7 +44,7 @@ export const outsiderRoutes = [
     url: '/secure/reply',
     summary: 'Reply to a secure mail, with the X-Unlock-Token header',
     body: secureReplySchema,
-    handle: ({ context, request, body }) => sendReply(context, getUnlockToken(request), body),
+    handleInTransaction: ({ tx, request, body }) => sendReply(tx, getUnlockToken(request), body),
   },
   {
     method: 'POST',

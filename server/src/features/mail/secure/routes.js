@@ -4,7 +4,6 @@ import {
   newMailPasswordSchema,
   revokeSchema,
 } from '@intray/rules/mail/schemas.js';
-import { createItemActionHandler } from '../routeHandlers.js';
 import { changeMailPassword } from './changePassword.js';
 import { unlockMail } from './memberUnlock.js';
 import { extendAccess, revokeAccess } from './senderControls.js';
@@ -22,14 +21,16 @@ export const secureRoutes = [
     url: '/mail/:id/revoke',
     summary: 'End the access of one or all recipients to a secure mail',
     body: revokeSchema,
-    handle: createItemActionHandler(revokeAccess),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      revokeAccess(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/mail/:id/extend',
     summary: 'Extend the links of a secure mail, or restore the access of one recipient',
     body: extendSchema,
-    handle: createItemActionHandler(extendAccess),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      extendAccess(tx, member, params.id, body),
   },
   {
     method: 'POST',

@@ -1,5 +1,4 @@
 import { mailVersionSchema, rescheduleSchema } from '@intray/rules/mail/schemas.js';
-import { createItemActionHandler } from '../routeHandlers.js';
 import { cancelMail } from './cancel.js';
 import { rescheduleMail, sendMailNow } from './reschedule.js';
 
@@ -9,20 +8,21 @@ export const sendingRoutes = [
     url: '/mail/:id/cancel',
     summary: 'Take a mail that has not left back to Drafts',
     body: mailVersionSchema,
-    handle: createItemActionHandler(cancelMail),
+    handleInTransaction: ({ tx, member, params, body }) => cancelMail(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/mail/:id/reschedule',
     summary: 'Change the send time',
     body: rescheduleSchema,
-    handle: createItemActionHandler(rescheduleMail),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      rescheduleMail(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/mail/:id/send-now',
     summary: 'Remove the send time',
     body: mailVersionSchema,
-    handle: createItemActionHandler(sendMailNow),
+    handleInTransaction: ({ tx, member, params, body }) => sendMailNow(tx, member, params.id, body),
   },
 ];

@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 import { claimRecordId } from '../../../common/recordIds.js';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { mapPage, queryPage } from '../../../lib/paging.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { publishFilingChange } from '../events.js';
 
 const buildPeriodQuery = (member) =>
@@ -19,24 +18,22 @@ export async function listAwayPeriods(context, member, query) {
   return mapPage(page, presentPeriod);
 }
 
-export const addAwayPeriod = (context, member, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, member, 'awayPeriod', input.id);
-    if (!isRepeat) {
-      await tx.db.execute(sql`
-        INSERT INTO away_periods (id, member_id, first_date, last_date)
-        VALUES (${id}, ${member.id}, ${input.from}, ${input.to})`);
-      await publishFilingChange(tx, member);
-    }
-    const period = await tx.db.queryRow(sql`${buildPeriodQuery(member)} AND id = ${id}`);
-    if (!period) throw createNotFoundError();
-    return presentPeriod(period);
-  });
-
-export const deleteAwayPeriod = (context, member, id) =>
-  runTransaction(context, async (tx) => {
-    const deletedCount = await tx.db.execute(sql`
-      DELETE FROM away_periods WHERE id = ${id} AND member_id = ${member.id}`);
-    if (deletedCount === 0) throw createNotFoundError();
+export async function addAwayPeriod(tx, member, input) {
+  const { id, isRepeat } = await claimRecordId(tx, member, 'awayPeriod', input.id);
+  if (!isRepeat) {
+    await tx.db.execute(sql`
+      INSERT INTO away_periods (id, member_id, first_date, last_date)
+      VALUES (${id}, ${member.id}, ${input.from}, ${input.to})`);
     await publishFilingChange(tx, member);
-  });
+  }
+  const period = await tx.db.queryRow(sql`${buildPeriodQuery(member)} AND id = ${id}`);
+  if (!period) throw createNotFoundError();
+  return presentPeriod(period);
+}
+
+export async function deleteAwayPeriod(tx, member, id) {
+  const deletedCount = await tx.db.execute(sql`
+    DELETE FROM away_periods WHERE id = ${id} AND member_id = ${member.id}`);
+  if (deletedCount === 0) throw createNotFoundError();
+  await publishFilingChange(tx, member);
+}

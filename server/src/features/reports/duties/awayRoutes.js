@@ -15,12 +15,12 @@ export const awayRoutes = [
     url: '/away-dates',
     summary: 'Add a period in which I owe no reports',
     body: awayPeriodSchema,
-    handle: ({ context, member, body }) => addAwayPeriod(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => addAwayPeriod(tx, member, body),
   },
   {
     method: 'DELETE',
     url: '/away-dates/:id',
     summary: 'Delete one of my away periods',
-    handle: ({ context, member, params }) => deleteAwayPeriod(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => deleteAwayPeriod(tx, member, params.id),
   },
 ];

@@ -3,7 +3,6 @@ import { REPORT_ERROR_CODES } from '@intray/rules/reports/errorCodes.js';
 import { formatShortDate } from '@intray/rules/reports/layout.js';
 import { publishToMembers } from '../../../common/realtime/publish.js';
 import { createConflictError, createForbiddenError } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { REPORT_CHANGED_EVENT } from '../events.js';
 import { listDailyAuthorIds, listReportsWithContent } from '../reading/listReports.js';
 import { listTeamUnitIds } from '../units.js';
@@ -36,23 +35,22 @@ export async function getTeamDay(context, head, query) {
   };
 }
 
-export const remindMissingMembers = (context, head, input) =>
-  runTransaction(context, async (tx) => {
-    const { day, states } = await loadTeam(tx, head, input);
-    if (countStatuses(states).missing === 0) throw createConflictError('Nobody is missing');
+export async function remindMissingMembers(tx, head, input) {
+  const { day, states } = await loadTeam(tx, head, input);
+  if (countStatuses(states).missing === 0) throw createConflictError('Nobody is missing');
 
-    const remindedIds = [];
-    for (const duty of day.duties) {
-      const text = `${head.name} is waiting for your report: ${duty.formName}, ${formatShortDate(day.date)}`;
-      remindedIds.push(...(await remindOfDuty(tx, { day, duty, states, sourceId: head.id, text })));
-    }
-    if (remindedIds.length === 0) {
-      const message = 'You already reminded them today';
-      throw createConflictError(message, REPORT_ERROR_CODES.alreadyReminded);
-    }
-    publishToMembers(tx, [head.id], REPORT_CHANGED_EVENT);
-    return { remindedIds };
-  });
+  const remindedIds = [];
+  for (const duty of day.duties) {
+    const text = `${head.name} is waiting for your report: ${duty.formName}, ${formatShortDate(day.date)}`;
+    remindedIds.push(...(await remindOfDuty(tx, { day, duty, states, sourceId: head.id, text })));
+  }
+  if (remindedIds.length === 0) {
+    const message = 'You already reminded them today';
+    throw createConflictError(message, REPORT_ERROR_CODES.alreadyReminded);
+  }
+  publishToMembers(tx, [head.id], REPORT_CHANGED_EVENT);
+  return { remindedIds };
+}
 
 async function loadTeam(context, head, { date, unitId }) {
   const day = await loadDutyDay(context, head.companyId, date);

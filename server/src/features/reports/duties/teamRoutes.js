@@ -21,6 +21,6 @@ export const teamRoutes = [
     url: '/reports/team-day/remind',
     summary: 'Remind the missing members, once a day',
     body: teamDaySchema,
-    handle: ({ context, member, body }) => remindMissingMembers(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => remindMissingMembers(tx, member, body),
   },
 ];

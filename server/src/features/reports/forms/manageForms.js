@@ -10,45 +10,41 @@ import {
   createInvalidError,
   createNotFoundError,
 } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { loadDutyDay } from '../duties/filingStates.js';
 import { loadUnitsById } from '../units.js';
 import { listForms } from './formQueries.js';
 
 const FORM_CHANGED_EVENT = 'reportForm.changed';
 
-export const createForm = (context, admin, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, isRepeat } = await claimRecordId(tx, admin, 'reportForm', input.id);
-    if (isRepeat) return lockForm(tx, admin, id);
-    const forms = await listForms(tx, admin.companyId);
-    if (forms.filter((form) => !form.isRetired).length >= MAX_REPORT_FORM_COUNT) {
-      throw createInvalidError(`A company can have ${MAX_REPORT_FORM_COUNT} forms. Retire one.`);
-    }
-    await tx.db.execute(sql`
-      INSERT INTO report_forms (id, company_id, type, version)
-      VALUES (${id}, ${admin.companyId}, ${input.type}, 0)`);
-    return saveFormVersion(tx, admin, id, input);
-  });
+export async function createForm(tx, admin, input) {
+  const { id, isRepeat } = await claimRecordId(tx, admin, 'reportForm', input.id);
+  if (isRepeat) return lockForm(tx, admin, id);
+  const forms = await listForms(tx, admin.companyId);
+  if (forms.filter((form) => !form.isRetired).length >= MAX_REPORT_FORM_COUNT) {
+    throw createInvalidError(`A company can have ${MAX_REPORT_FORM_COUNT} forms. Retire one.`);
+  }
+  await tx.db.execute(sql`
+    INSERT INTO report_forms (id, company_id, type, version)
+    VALUES (${id}, ${admin.companyId}, ${input.type}, 0)`);
+  return saveFormVersion(tx, admin, id, input);
+}
 
-export const updateForm = (context, admin, id, input) =>
-  runTransaction(context, async (tx) => {
-    const form = await lockForm(tx, admin, id);
-    if (input.type !== form.type) throw createFieldError('type', 'A form keeps its type');
-    if ((input.version ?? form.version) !== form.version) {
-      const message = 'Someone else changed this form. Open it again to see their changes.';
-      throw createConflictError(message, ERROR_CODES.versionConflict);
-    }
-    return saveFormVersion(tx, admin, id, input);
-  });
+export async function updateForm(tx, admin, id, input) {
+  const form = await lockForm(tx, admin, id);
+  if (input.type !== form.type) throw createFieldError('type', 'A form keeps its type');
+  if ((input.version ?? form.version) !== form.version) {
+    const message = 'Someone else changed this form. Open it again to see their changes.';
+    throw createConflictError(message, ERROR_CODES.versionConflict);
+  }
+  return saveFormVersion(tx, admin, id, input);
+}
 
-export const retireForm = (context, admin, id) =>
-  runTransaction(context, async (tx) => {
-    await lockForm(tx, admin, id);
-    await replaceDuty(tx, admin, id, null);
-    await tx.db.execute(sql`UPDATE report_forms SET is_retired = true WHERE id = ${id}`);
-    publishToCompany(tx, admin.companyId, FORM_CHANGED_EVENT);
-  });
+export async function retireForm(tx, admin, id) {
+  await lockForm(tx, admin, id);
+  await replaceDuty(tx, admin, id, null);
+  await tx.db.execute(sql`UPDATE report_forms SET is_retired = true WHERE id = ${id}`);
+  publishToCompany(tx, admin.companyId, FORM_CHANGED_EVENT);
+}
 
 async function lockForm(tx, { companyId }, id) {
   await tx.db.execute(sql`

@@ -1,4 +1,5 @@
 import { reportFormSchema } from '@intray/rules/reports/schemas.js';
+import { toSinglePage } from '../../../lib/paging.js';
 import { listForms } from './formQueries.js';
 import { createForm, retireForm, updateForm } from './manageForms.js';
 
@@ -7,10 +8,7 @@ export const formRoutes = [
     method: 'GET',
     url: '/reports/forms',
     summary: 'List the report forms, with the retired ones that reports were written on',
-    handle: async ({ context, member }) => ({
-      items: await listForms(context, member.companyId),
-      nextCursor: null,
-    }),
+    handle: async ({ context, member }) => toSinglePage(await listForms(context, member.companyId)),
   },
   {
     method: 'POST',
@@ -18,7 +16,7 @@ export const formRoutes = [
     summary: 'Create a report form',
     access: 'admin',
     body: reportFormSchema,
-    handle: ({ context, member, body }) => createForm(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => createForm(tx, member, body),
   },
   {
     method: 'PUT',
@@ -26,13 +24,13 @@ export const formRoutes = [
     summary: 'Replace the name, fields and duty of a report form',
     access: 'admin',
     body: reportFormSchema,
-    handle: ({ context, member, params, body }) => updateForm(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) => updateForm(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/reports/forms/:id',
     summary: 'Retire a report form and end its duty',
     access: 'admin',
-    handle: ({ context, member, params }) => retireForm(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => retireForm(tx, member, params.id),
   },
 ];

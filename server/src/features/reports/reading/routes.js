@@ -54,21 +54,23 @@ export const readingRoutes = [
     url: '/reports/:id/read',
     summary: 'Record that I have read a report',
     body: receiptSchema,
-    handle: ({ context, member, params, body }) => markReportRead(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      markReportRead(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/reports/:id/confirm',
     summary: 'Confirm a report that I received',
     body: receiptSchema,
-    handle: ({ context, member, params, body }) => confirmReport(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      confirmReport(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/reports/:id/comments',
     summary: 'Comment on a report',
     body: commentSchema,
-    handle: ({ context, member, params, body }) =>
-      commentOnReport(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      commentOnReport(tx, member, params.id, body),
   },
 ];

@@ -12,38 +12,35 @@ import { publishToMembers } from '../../../common/realtime/publish.js';
 import { claimRecordId } from '../../../common/recordIds.js';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { mapPage, queryPage } from '../../../lib/paging.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { getFormVersion } from '../forms/formQueries.js';
 
 const DRAFT_CHANGED_EVENT = 'reportDraft.changed';
 const EXCERPT_SOURCE_LENGTH = 500;
 
-export const saveDraft = (context, author, id, input) =>
-  runTransaction(context, async (tx) => {
-    const { version, editorId, editedAt, attachmentIds, ...content } = input;
-    const { isRepeat, draft } = await claimDraft(tx, author, id);
-    // A known id without a draft was filed or discarded, and a late save must not revive it.
-    if (isRepeat && !draft) throw createDraftConflictError();
-    if (draft) assertCurrentDraft(draft, input);
+export async function saveDraft(tx, author, id, input) {
+  const { version, editorId, editedAt, attachmentIds, ...content } = input;
+  const { isRepeat, draft } = await claimDraft(tx, author, id);
+  // A known id without a draft was filed or discarded, and a late save must not revive it.
+  if (isRepeat && !draft) throw createDraftConflictError();
+  if (draft) assertCurrentDraft(draft, input);
 
-    const form = await getFormVersion(tx, author, content);
-    await addReaders(tx, id, [author.id]);
-    await attachFiles(tx, author, { itemId: id, fileIds: attachmentIds });
-    publishToMembers(tx, [author.id], DRAFT_CHANGED_EVENT);
-    return tx.db.queryRow(sql`
-      INSERT INTO report_drafts AS d (id, author_id, version, editor, content, updated_at)
-      VALUES (${id}, ${author.id}, 1, ${getNextEditor(draft, input)},
-        ${JSON.stringify({ ...content, formVersion: form?.version })}, ${tx.clock.now()})
-      ON CONFLICT (id) DO UPDATE SET version = d.version + 1, editor = excluded.editor,
-        content = excluded.content, updated_at = excluded.updated_at
-      RETURNING id, version, updated_at`);
-  });
+  const form = await getFormVersion(tx, author, content);
+  await addReaders(tx, id, [author.id]);
+  await attachFiles(tx, author, { itemId: id, fileIds: attachmentIds });
+  publishToMembers(tx, [author.id], DRAFT_CHANGED_EVENT);
+  return tx.db.queryRow(sql`
+    INSERT INTO report_drafts AS d (id, author_id, version, editor, content, updated_at)
+    VALUES (${id}, ${author.id}, 1, ${getNextEditor(draft, input)},
+      ${JSON.stringify({ ...content, formVersion: form?.version })}, ${tx.clock.now()})
+    ON CONFLICT (id) DO UPDATE SET version = d.version + 1, editor = excluded.editor,
+      content = excluded.content, updated_at = excluded.updated_at
+    RETURNING id, version, updated_at`);
+}
 
-export const discardDraft = (context, author, id) =>
-  runTransaction(context, async (tx) => {
-    await lockDraftId(tx, author, id);
-    if (!(await deleteDraft(tx, author, id))) throw createNotFoundError();
-  });
+export async function discardDraft(tx, author, id) {
+  await lockDraftId(tx, author, id);
+  if (!(await deleteDraft(tx, author, id))) throw createNotFoundError();
+}
 
 export async function getDraft(context, author, id) {
   const draft = await context.db.queryRow(sql`

@@ -1,7 +1,6 @@
 import { getZonedDate } from '@intray/rules/dates.js';
 import sql from 'sql-template-tag';
 import { getCompany } from '../../../common/companies.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { parseFormContent } from '../forms/formQueries.js';
 import { getReport } from '../reading/reportDetail.js';
 import { assertOnlyDaily } from './dailyUniqueness.js';
@@ -9,19 +8,18 @@ import { claimDraft, consumeDraft } from './drafts.js';
 import { publishVersion } from './publishVersion.js';
 import { assertSameSubmission, hashSubmission } from './repeats.js';
 
-export const fileReport = (context, author, input) =>
-  runTransaction(context, async (tx) => {
-    const { id, draft } = await claimDraft(tx, author, input.id);
-    const filed = await tx.db.queryRow(sql`SELECT submission_hash FROM reports WHERE id = ${id}`);
-    if (filed) {
-      assertSameSubmission(filed, input);
-      return getReport(tx, author, id);
-    }
-    if (draft) await consumeDraft(tx, author, draft, input);
-    await insertReport(tx, author, id, input);
-    await publishVersion(tx, author, id, input);
+export async function fileReport(tx, author, input) {
+  const { id, draft } = await claimDraft(tx, author, input.id);
+  const filed = await tx.db.queryRow(sql`SELECT submission_hash FROM reports WHERE id = ${id}`);
+  if (filed) {
+    assertSameSubmission(filed, input);
     return getReport(tx, author, id);
-  });
+  }
+  if (draft) await consumeDraft(tx, author, draft, input);
+  await insertReport(tx, author, id, input);
+  await publishVersion(tx, author, id, input);
+  return getReport(tx, author, id);
+}
 
 async function insertReport(tx, author, id, input) {
   const { type, formId, title, body, needsAnswer } = input;

@@ -4,7 +4,6 @@ import { MAX_REPORT_VERSION_COUNT } from '@intray/rules/reports/limits.js';
 import sql from 'sql-template-tag';
 import { listAttachments, writeAttachments } from '../../../common/files/attachments.js';
 import { createConflictError } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { parseFormContent } from '../forms/formQueries.js';
 import { cancelOutsideCopies } from '../outsideCopy.js';
 import { notifyReaders } from '../readers.js';
@@ -16,27 +15,26 @@ import { claimDraft, consumeDraft } from './drafts.js';
 import { publishVersion } from './publishVersion.js';
 import { assertSameSubmission, hashSubmission } from './repeats.js';
 
-export const reviseReport = (context, author, id, input) =>
-  runTransaction(context, async (tx) => {
-    const report = await lockOwnReport(tx, author, id);
-    const { id: draftId, draft } = await claimDraft(tx, author, input.id);
-    const revised = await tx.db.queryRow(sql`
-      SELECT submission_hash FROM report_revisions WHERE report_id = ${id} AND draft_id = ${draftId}`);
-    if (revised) {
-      assertSameSubmission(revised, input);
-      return getReport(tx, author, id);
-    }
-    assertCanRevise(report, input);
-    if (draft) await consumeDraft(tx, author, draft, input);
-
-    await insertRevision(tx, id, draftId, input);
-    await replaceContent(tx, author, report, input);
-    await setNeedsAnswer(tx, id, input.needsAnswer);
-    await cancelOutsideCopies(tx, id);
-    await notifyReaders(tx, report, `${author.name} edited a report: ${input.title}`);
-    await publishVersion(tx, author, id, input, { isAddedLater: true });
+export async function reviseReport(tx, author, id, input) {
+  const report = await lockOwnReport(tx, author, id);
+  const { id: draftId, draft } = await claimDraft(tx, author, input.id);
+  const revised = await tx.db.queryRow(sql`
+    SELECT submission_hash FROM report_revisions WHERE report_id = ${id} AND draft_id = ${draftId}`);
+  if (revised) {
+    assertSameSubmission(revised, input);
     return getReport(tx, author, id);
-  });
+  }
+  assertCanRevise(report, input);
+  if (draft) await consumeDraft(tx, author, draft, input);
+
+  await insertRevision(tx, id, draftId, input);
+  await replaceContent(tx, author, report, input);
+  await setNeedsAnswer(tx, id, input.needsAnswer);
+  await cancelOutsideCopies(tx, id);
+  await notifyReaders(tx, report, `${author.name} edited a report: ${input.title}`);
+  await publishVersion(tx, author, id, input, { isAddedLater: true });
+  return getReport(tx, author, id);
+}
 
 function assertCanRevise(report, { reportVersion }) {
   assertNotWithdrawn(report);

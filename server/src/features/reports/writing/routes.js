@@ -19,35 +19,37 @@ export const writingRoutes = [
     url: '/reports',
     summary: 'File a report',
     body: newReportSchema,
-    handle: ({ context, member, body }) => fileReport(context, member, body),
+    handleInTransaction: ({ tx, member, body }) => fileReport(tx, member, body),
   },
   {
     method: 'POST',
     url: '/reports/:id/revisions',
     summary: 'Replace the content of my report, keeping the earlier version',
     body: revisionSchema,
-    handle: ({ context, member, params, body }) => reviseReport(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      reviseReport(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/reports/:id/recipients',
     summary: 'Add readers to my report',
     body: addedReadersSchema,
-    handle: ({ context, member, params, body }) => addRecipients(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      addRecipients(tx, member, params.id, body),
   },
   {
     method: 'PATCH',
     url: '/reports/:id',
     summary: 'Ask for an answer to my report, or stop asking',
     body: answerRequestSchema,
-    handle: ({ context, member, params, body }) =>
-      changeAnswerRequest(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) =>
+      changeAnswerRequest(tx, member, params.id, body),
   },
   {
     method: 'POST',
     url: '/reports/:id/withdraw',
     summary: 'Withdraw my report from its readers',
-    handle: ({ context, member, params }) => withdrawReport(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => withdrawReport(tx, member, params.id),
   },
   {
     method: 'GET',
@@ -67,12 +69,12 @@ export const writingRoutes = [
     url: '/reports/drafts/:id',
     summary: 'Save a report draft',
     body: reportDraftSchema,
-    handle: ({ context, member, params, body }) => saveDraft(context, member, params.id, body),
+    handleInTransaction: ({ tx, member, params, body }) => saveDraft(tx, member, params.id, body),
   },
   {
     method: 'DELETE',
     url: '/reports/drafts/:id',
     summary: 'Discard a report draft',
-    handle: ({ context, member, params }) => discardDraft(context, member, params.id),
+    handleInTransaction: ({ tx, member, params }) => discardDraft(tx, member, params.id),
   },
 ];

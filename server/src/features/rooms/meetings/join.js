@@ -5,33 +5,31 @@ import sql from 'sql-template-tag';
 import { listReaderIds } from '../../../common/access.js';
 import { notifyMembers } from '../../../common/notifications.js';
 import { createConflictError } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { lockMemberRoom } from '../roomAccess.js';
 import { getLeaseExpiry, removeExpiredPeers } from './leases.js';
 import { getMeeting, listOngoingMeetings } from './queries.js';
 import { recordMeetingChange } from './recordChange.js';
 
 /** Starts or joins the room's meeting. Returns the meeting, with `peerId` and `iceServers`. */
-export const joinMeeting = (context, member, connectionId, { roomId, isMuted, isCameraOn }) =>
-  runTransaction(context, async (tx) => {
-    const room = await lockMemberRoom(tx, member, roomId);
-    await removeExpiredPeers(tx, roomId);
-    const [ongoingMeeting] = await listOngoingMeetings(tx, [roomId]);
-    if (ongoingMeeting) assertHasCapacity(ongoingMeeting, member);
-    const meetingId = ongoingMeeting?.id ?? (await startMeeting(tx, member, room));
+export async function joinMeeting(tx, member, connectionId, { roomId, isMuted, isCameraOn }) {
+  const room = await lockMemberRoom(tx, member, roomId);
+  await removeExpiredPeers(tx, roomId);
+  const [ongoingMeeting] = await listOngoingMeetings(tx, [roomId]);
+  if (ongoingMeeting) assertHasCapacity(ongoingMeeting, member);
+  const meetingId = ongoingMeeting?.id ?? (await startMeeting(tx, member, room));
 
-    // A member has one peer, so this join replaces one from another device or a dropped socket.
-    await tx.db.execute(sql`
-      DELETE FROM meeting_peers WHERE room_id = ${roomId} AND member_id = ${member.id}`);
-    const peerId = randomUUID();
-    await tx.db.execute(sql`
-      INSERT INTO meeting_peers (id, meeting_id, room_id, member_id, connection_id, is_muted,
-        is_camera_on, lease_expires_at)
-      VALUES (${peerId}, ${meetingId}, ${roomId}, ${member.id}, ${connectionId}, ${isMuted},
-        ${isCameraOn}, ${getLeaseExpiry(tx)})`);
-    await recordMeetingChange(tx, meetingId);
-    return { ...(await getMeeting(tx, meetingId)), peerId, iceServers: tx.settings.iceServers };
-  });
+  // A member has one peer, so this join replaces one from another device or a dropped socket.
+  await tx.db.execute(sql`
+    DELETE FROM meeting_peers WHERE room_id = ${roomId} AND member_id = ${member.id}`);
+  const peerId = randomUUID();
+  await tx.db.execute(sql`
+    INSERT INTO meeting_peers (id, meeting_id, room_id, member_id, connection_id, is_muted,
+      is_camera_on, lease_expires_at)
+    VALUES (${peerId}, ${meetingId}, ${roomId}, ${member.id}, ${connectionId}, ${isMuted},
+      ${isCameraOn}, ${getLeaseExpiry(tx)})`);
+  await recordMeetingChange(tx, meetingId);
+  return { ...(await getMeeting(tx, meetingId)), peerId, iceServers: tx.settings.iceServers };
+}
 
 function assertHasCapacity(meeting, member) {
   const otherParticipantIds = meeting.participantIds.filter((id) => id !== member.id);

@@ -1,15 +1,13 @@
 import sql from 'sql-template-tag';
 import { createNotFoundError } from '../../../lib/errors.js';
-import { runTransaction } from '../../../lib/transactions.js';
 import { lockMemberRoom } from '../roomAccess.js';
 import { recordMeetingChange } from './recordChange.js';
 
-export const setMediaState = (context, member, connectionId, { roomId, isMuted, isCameraOn }) =>
-  runTransaction(context, async (tx) => {
-    await lockMemberRoom(tx, member, roomId);
-    const peer = await tx.db.queryRow(sql`
-      UPDATE meeting_peers SET is_muted = ${isMuted}, is_camera_on = ${isCameraOn}
-      WHERE room_id = ${roomId} AND connection_id = ${connectionId} RETURNING meeting_id`);
-    if (!peer) throw createNotFoundError();
-    await recordMeetingChange(tx, peer.meetingId);
-  });
+export async function setMediaState(tx, member, connectionId, { roomId, isMuted, isCameraOn }) {
+  await lockMemberRoom(tx, member, roomId);
+  const peer = await tx.db.queryRow(sql`
+    UPDATE meeting_peers SET is_muted = ${isMuted}, is_camera_on = ${isCameraOn}
+    WHERE room_id = ${roomId} AND connection_id = ${connectionId} RETURNING meeting_id`);
+  if (!peer) throw createNotFoundError();
+  await recordMeetingChange(tx, peer.meetingId);
+}

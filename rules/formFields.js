@@ -8,6 +8,7 @@ import {
 } from './limits.js';
 import { formatNumber, parseTypedNumber } from './numbers.js';
 import { createLineSchema, createSetSchema, yup } from './schemas.js';
+import { formatLabeledLines } from './text.js';
 
 // Administrator-defined fields, shared by report forms and approval templates.
 
@@ -27,8 +28,6 @@ const VALUE_PARSERS = {
   yesNo: (input) => (typeof input === 'boolean' ? { value: input } : { error: 'Choose Yes or No' }),
 };
 
-export const FORM_FIELD_TYPES = Object.keys(VALUE_PARSERS);
-
 export const formFieldSchema = yup.object({
   key: yup
     .string()
@@ -36,7 +35,7 @@ export const formFieldSchema = yup.object({
     .matches(/^[a-z][\w-]{0,63}$/i, 'Start with a letter and use letters, digits, - or _')
     .notOneOf(Object.getOwnPropertyNames(Object.prototype), 'This key is reserved'),
   label: createLineSchema(MAX_NAME_LENGTH).required('Name this field'),
-  type: yup.string().required().oneOf(FORM_FIELD_TYPES),
+  type: yup.string().required().oneOf(Object.keys(VALUE_PARSERS)),
   required: yup.boolean().default(false),
   unit: createLineSchema(20).nullable(),
   options: createSetSchema(createLineSchema(MAX_NAME_LENGTH), MAX_FORM_CHOICE_COUNT).when('type', {
@@ -79,6 +78,12 @@ function parseFormValue(field, input) {
   if (isBlank) return field.required ? { error: 'This is required' } : {};
   return VALUE_PARSERS[field.type](input, field);
 }
+
+/** Returns "Label: value" for each of `fields` that has a value. */
+export const formatFormLines = (fields, values) =>
+  formatLabeledLines(
+    fields.map((field) => [field.label, formatFormValue(field, values[field.key])]),
+  );
 
 /** Returns a stored value as display text, or '' if there is none. */
 export function formatFormValue(field, value) {

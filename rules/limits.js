@@ -36,6 +36,8 @@ export const MAX_FORM_NUMBER = 1e15;
 
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;
+/** A badge shows "99+" from here on, so counting stops here. */
+export const MAX_UNREAD_COUNT = 100;
 export const SEARCH_PAGE_SIZE = 20;
 export const MAX_SEARCH_PAGE = 500;
 export const MIN_SEARCH_QUERY_LENGTH = 2;

@@ -98,6 +98,7 @@ function castUniqueItems(itemSchema, items, maxCount) {
 
 export const memberIdsSchema = createSetSchema(idSchema, MAX_RECIPIENT_COUNT);
 
+export const weekdaysSchema = createSetSchema(yup.number().integer().min(1).max(7), 7);
 export const addressListSchema = createSetSchema(addressSchema, MAX_RECIPIENT_COUNT);
 
 export const attachmentIdsSchema = createSetSchema(
@@ -128,3 +129,5 @@ export const commentSchema = yup.object({
 export const nameInputSchema = yup.object({
   name: createLineSchema(MAX_NAME_LENGTH).required('Enter a name'),
 });
+
+export const newFolderSchema = nameInputSchema.shape({ id: idSchema });

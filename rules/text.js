@@ -25,3 +25,7 @@ export function createExcerpt(text, maxLength = 140) {
 /** Returns "1 file" or "3 files". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+
+/** Returns "Label: value" for each `[label, value]` of `entries` whose value is not blank. */
+export const formatLabeledLines = (entries) =>
+  entries.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`);

@@ -1,4 +1,4 @@
-import { formatFormValue } from '../formFields.js';
+import { formatFormLines } from '../formFields.js';
 import { MAX_TITLE_LENGTH } from '../limits.js';
 import { createExcerpt } from '../text.js';
 
@@ -29,11 +29,5 @@ export function getApprovalTitle({ templateName, fields, values }) {
 export function getApprovalExcerpt({ fields, values }) {
   const titleField = findTitleField(fields);
   const otherFields = fields.filter((field) => field !== titleField);
-  return createExcerpt(listValueLines({ fields: otherFields, values }).join(' · '));
+  return createExcerpt(formatFormLines(otherFields, values).join(' · '));
 }
-
-/** Returns "Label: value" for each field that has a value. */
-export const listValueLines = ({ fields, values }) =>
-  fields
-    .filter((field) => values[field.key] !== undefined)
-    .map((field) => `${field.label}: ${formatFormValue(field, values[field.key])}`);

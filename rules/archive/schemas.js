@@ -1,12 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../limits.js';
-import {
-  createLineSchema,
-  idSchema,
-  memberIdsSchema,
-  nameInputSchema,
-  pageQuerySchema,
-  yup,
-} from '../schemas.js';
+import { createLineSchema, idSchema, memberIdsSchema, pageQuerySchema, yup } from '../schemas.js';
 
 const SOURCE_MODULES = ['approval', 'mail', 'report'];
 
@@ -14,8 +7,6 @@ export const archiveQuerySchema = pageQuerySchema.shape({
   folderId: idSchema,
   shared: yup.boolean(),
 });
-
-export const newArchiveFolderSchema = nameInputSchema.shape({ id: idSchema });
 
 export const archiveItemChangesSchema = yup.object({
   folderId: idSchema.nullable(),

@@ -1,4 +1,5 @@
-import { addDisplayNames, formatNamedAddress } from './recipients.js';
+import { formatLabeledLines } from '../text.js';
+import { addDisplayNames, formatAddressList, formatNamedAddress } from './recipients.js';
 
 export const SEPARATOR_PATTERN =
   /^-{2,} ?(original message|원본 (메시지|메일)|ursprüngliche nachricht|message d'origine|原始邮件|元のメッセージ) ?-{2,}$/i;
@@ -17,16 +18,13 @@ export function createReplyQuote(mail, dateLabel) {
 }
 
 export function createForwardQuote(mail, dateLabel) {
-  const formatList = (addresses) =>
-    addDisplayNames(mail, addresses).map(formatNamedAddress).join(', ');
-  const headers = [
+  const headerLines = formatLabeledLines([
     ['From', formatNamedAddress(mail.from)],
     ['Date', dateLabel],
     ['Subject', mail.subject],
-    ['To', formatList(mail.to)],
-    ['Cc', formatList(mail.cc)],
-  ];
-  const headerLines = headers.filter(([, value]) => value).map((header) => header.join(': '));
+    ['To', formatAddressList(addDisplayNames(mail, mail.to))],
+    ['Cc', formatAddressList(addDisplayNames(mail, mail.cc))],
+  ]);
   return [FORWARD_SEPARATOR, ...headerLines, '', mail.body].join('\n');
 }
 

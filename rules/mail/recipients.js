@@ -13,5 +13,7 @@ export const findRecipientField = (mail, predicate) =>
 export const addDisplayNames = (mail, addresses) =>
   addresses.map((address) => ({ name: mail.names[address] ?? '', address }));
 
+export const formatAddressList = (people) => people.map(formatNamedAddress).join(', ');
+
 export const formatNamedAddress = ({ name, address }) =>
   name && address ? `${name} <${address}>` : name || address;

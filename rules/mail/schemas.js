@@ -11,7 +11,6 @@ import {
   idSchema,
   instantSchema,
   isUuid,
-  nameInputSchema,
   pageQuerySchema,
   versionSchema,
   yup,
@@ -138,8 +137,6 @@ export const mailChangeSchema = mailRestoreSchema.shape({
   starred: yup.boolean(),
   folder: folderIdSchema,
 });
-
-export const mailFolderSchema = nameInputSchema.shape({ id: idSchema });
 
 export const blockedSenderSchema = yup.object({
   address: addressSchema.required('Enter a mail address'),

@@ -13,6 +13,7 @@ import {
   idSchema,
   memberIdsSchema,
   nameInputSchema,
+  weekdaysSchema,
   yup,
 } from '../schemas.js';
 import {
@@ -51,10 +52,7 @@ export const unitChangesSchema = newUnitSchema.omit(['id']).partial();
 
 export const companyChangesSchema = nameInputSchema.partial().shape({
   timeZone: timeZoneSchema,
-  workingDays: createSetSchema(yup.number().integer().min(1).max(7), 7).min(
-    1,
-    'Choose at least one working day',
-  ),
+  workingDays: weekdaysSchema.min(1, 'Choose at least one working day'),
   holidays: createSetSchema(dateSchema, MAX_HOLIDAY_COUNT),
   externalMailAllowed: yup.boolean(),
   externalMailApproverIds: createSetSchema(idSchema, MAX_EXTERNAL_MAIL_APPROVER_COUNT),

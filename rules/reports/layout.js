@@ -1,5 +1,5 @@
 import { format, parseISO } from 'date-fns';
-import { formatFormValue } from '../formFields.js';
+import { formatFormLines, formatFormValue } from '../formFields.js';
 import { markup } from '../html.js';
 
 // The one layout of a report outside the app: on paper, in a PDF and in the outside mail.
@@ -37,9 +37,9 @@ ${fileNames && markup`<p style="${STYLES.files}">Files: ${fileNames}</p>`}
 }
 
 /** Returns a "Label: value" line per filled field, then the body. */
-export function renderReportText(report) {
-  const fieldLines = listFilledFields(report).map(({ label, text }) => `${label}: ${text}`);
-  return [fieldLines.join('\n'), report.body].filter(Boolean).join('\n\n');
+export function renderReportText({ form, values, body }) {
+  const fieldLines = formatFormLines(form?.fields ?? [], values);
+  return [fieldLines.join('\n'), body].filter(Boolean).join('\n\n');
 }
 
 export const getReportKindName = ({ form, type }) => form?.name ?? REPORT_TYPE_NAMES[type];

@@ -14,6 +14,7 @@ import {
   pageQuerySchema,
   timeSchema,
   versionSchema,
+  weekdaysSchema,
   yup,
 } from '../schemas.js';
 import { searchTextSchema } from '../search.js';
@@ -122,9 +123,7 @@ export const awayPeriodSchema = periodSchema.shape({ id: idSchema });
 
 const dutySchema = yup.object({
   unitIds: createSetSchema(idSchema, MAX_DUTY_UNIT_COUNT).required().min(1, 'Choose a unit'),
-  weekdays: createSetSchema(yup.number().integer().min(1).max(7), 7)
-    .required()
-    .min(1, 'Choose a day'),
+  weekdays: weekdaysSchema.required().min(1, 'Choose a day'),
   dueTime: timeSchema.required('Choose a time'),
   includesHeads: yup.boolean().default(false),
 });

@@ -1,3 +1,4 @@
+import { getZonedDate } from '@intray/rules/dates.js';
 import sql from 'sql-template-tag';
 
 export const getCompany = (context, companyId) =>
@@ -11,4 +12,10 @@ export const getCompany = (context, companyId) =>
 export async function lockCompany(tx, companyId) {
   await tx.db.execute(sql`SELECT FROM companies WHERE id = ${companyId} FOR NO KEY UPDATE`);
   return getCompany(tx, companyId);
+}
+
+/** Returns today's date in the company's time zone. */
+export async function getCompanyDate(context, companyId) {
+  const { timeZone } = await getCompany(context, companyId);
+  return getZonedDate(context.clock.now(), timeZone);
 }

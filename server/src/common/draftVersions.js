@@ -1,5 +1,4 @@
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
-import { createConflictError } from '../lib/errors.js';
+import { createVersionConflictError } from '../lib/errors.js';
 
 // A stored draft has a `version` and an `editor`, which is null or `{id, baseVersion, editedAt}`.
 // A request to save or submit it has the fields of `draftEditSchema`.
@@ -27,4 +26,4 @@ export function getNextEditor(draft, { editorId, editedAt }) {
 }
 
 export const createDraftConflictError = () =>
-  createConflictError('This draft was changed on another device', ERROR_CODES.versionConflict);
+  createVersionConflictError('This draft was changed on another device');

@@ -3,13 +3,12 @@ import {
   LOCKOUT_DURATION_MS,
   LOCKOUT_FAILURE_COUNT,
   LOCKOUT_WINDOW_MS,
-  MINUTE_MS,
 } from '@intray/rules/limits.js';
-import { formatCount } from '@intray/rules/text.js';
 import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
 import { ApiError } from '../lib/errors.js';
 import { verifyPassword } from '../lib/passwords.js';
+import { formatTimeUntil, getTimeAfter, getTimeBefore } from '../lib/time.js';
 import { runTransaction } from '../lib/transactions.js';
 
 // Each check holds a database connection while it hashes.
@@ -26,7 +25,7 @@ export async function verifyWithLockout(context, attempt) {
   const { isCorrect, lockedUntil } = await limitChecks(() =>
     runTransaction(context, (tx) => checkAttempt(tx, attempt)),
   );
-  if (lockedUntil) throw createLockedError(lockedUntil - context.clock.now());
+  if (lockedUntil) throw createLockedError(formatTimeUntil(context, lockedUntil));
   return isCorrect;
 }
 
@@ -48,7 +47,7 @@ async function checkAttempt(tx, { key, passwordHash, password, onFailure }) {
   const recentFailures = lockout.failureTimes.filter((time) => now - time < LOCKOUT_WINDOW_MS);
   const failureTimes = [...recentFailures, now];
   const isLocked = failureTimes.length >= LOCKOUT_FAILURE_COUNT;
-  const lockedUntil = isLocked ? new Date(now.getTime() + LOCKOUT_DURATION_MS) : null;
+  const lockedUntil = isLocked ? getTimeAfter(tx, LOCKOUT_DURATION_MS) : null;
   await tx.db.execute(sql`
     UPDATE lockouts SET failure_times = ${failureTimes}, locked_until = ${lockedUntil}
     WHERE key_hash = ${keyHash}`);
@@ -56,8 +55,7 @@ async function checkAttempt(tx, { key, passwordHash, password, onFailure }) {
   return { isCorrect: false, lockedUntil };
 }
 
-function createLockedError(remainingMs) {
-  const duration = formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute');
+function createLockedError(duration) {
   const message = `Locked after too many attempts. Try again in ${duration}.`;
   return new ApiError(423, ERROR_CODES.locked, message);
 }
@@ -75,4 +73,4 @@ export const clearLockout = (context, key) =>
 
 export const deleteExpiredLockouts = (context) =>
   context.db.execute(sql`
-    DELETE FROM lockouts WHERE updated_at < ${new Date(context.clock.now() - LOCKOUT_DURATION_MS)}`);
+    DELETE FROM lockouts WHERE updated_at < ${getTimeBefore(context, LOCKOUT_DURATION_MS)}`);

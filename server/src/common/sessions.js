@@ -2,6 +2,7 @@ import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { SECOND_MS, SESSION_IDLE_TIMEOUT_MS } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
 import { ApiError } from '../lib/errors.js';
+import { getTimeBefore } from '../lib/time.js';
 import { createToken, hashToken } from '../lib/tokens.js';
 import { publishToMembers } from './realtime/publish.js';
 
@@ -9,7 +10,7 @@ export const SESSION_ENDED_EVENT = 'session.ended';
 // Bounds the write rate: last_used_at lags the last request by at most this much.
 const LAST_USED_RESOLUTION_MS = 10 * SECOND_MS;
 
-const getIdleCutoff = (context) => new Date(context.clock.now() - SESSION_IDLE_TIMEOUT_MS);
+const getIdleCutoff = (context) => getTimeBefore(context, SESSION_IDLE_TIMEOUT_MS);
 
 export const getBearerToken = (request) =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

@@ -1,5 +1,6 @@
 import { UNLOCK_GRANT_LIFETIME_MS } from '@intray/rules/limits.js';
 import sql, { empty } from 'sql-template-tag';
+import { getTimeAfter } from '../lib/time.js';
 import { createToken, hashToken } from '../lib/tokens.js';
 
 // An unlock grant proves that its holder recently gave the password or PIN of a secure scope.
@@ -9,7 +10,7 @@ export const getUnlockToken = (request) => request.headers['x-unlock-token'] ?? 
 
 export async function createUnlockGrant(context, { scopeId, holderId }) {
   const token = createToken();
-  const expiresAt = new Date(context.clock.now().getTime() + UNLOCK_GRANT_LIFETIME_MS);
+  const expiresAt = getTimeAfter(context, UNLOCK_GRANT_LIFETIME_MS);
   await context.db.execute(sql`
     INSERT INTO unlock_grants (token_hash, scope_id, holder_id, expires_at)
     VALUES (${hashToken(token)}, ${scopeId}, ${holderId}, ${expiresAt})`);

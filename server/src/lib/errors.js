@@ -39,6 +39,9 @@ export const createNotFoundError = () =>
 export const createConflictError = (message, code = ERROR_CODES.wrongState, details) =>
   new ApiError(409, code, message, { details });
 
+export const createVersionConflictError = (message) =>
+  createConflictError(message, ERROR_CODES.versionConflict);
+
 export const createTooLargeError = (message) => new ApiError(413, ERROR_CODES.tooLarge, message);
 
 export const createRateLimitError = () =>

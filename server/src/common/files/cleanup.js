@@ -1,5 +1,6 @@
 import { UNATTACHED_FILE_LIFETIME_MS } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
+import { getTimeBefore } from '../../lib/time.js';
 
 const BATCH_SIZE = 500;
 
@@ -13,7 +14,7 @@ export async function deleteUnattachedFiles(context) {
 
 // Without an uploader, nobody can fetch or attach these files any more.
 function revokeUnattachedFiles(context) {
-  const cutoff = new Date(context.clock.now() - UNATTACHED_FILE_LIFETIME_MS);
+  const cutoff = getTimeBefore(context, UNATTACHED_FILE_LIFETIME_MS);
   // A file detached from one item may still be attached to another.
   return context.db.queryRows(sql`
     WITH candidates AS (

@@ -8,12 +8,14 @@ import { HOUR_MS, MINUTE_MS } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
 import { getCompany } from '../../common/companies.js';
 import { hashRandomSecret } from '../../lib/passwords.js';
+import { getRetryTime, getTimeAfter } from '../../lib/time.js';
 import { composeCodeMail } from './passwordCodeMail.js';
 import { createReadableSecret } from './readableSecrets.js';
 import { sendSystemMail } from './systemMail.js';
 
 // Longer than an SMTP exchange, so that the sweep retries only an attempt that crashed.
 const LEASE_MS = 5 * MINUTE_MS;
+const BACKOFF = { firstDelayMs: MINUTE_MS, maxDelayMs: HOUR_MS };
 
 export const passwordCodeMailJob = {
   name: 'passwordCodeMail',
@@ -65,12 +67,9 @@ function canRetry(context, { requestedAt }, error) {
 }
 
 function finishAttempt(context, { memberId, codeHash, attemptCount }, mailState) {
-  const retryDelayMs = Math.min(2 ** (attemptCount - 1) * MINUTE_MS, HOUR_MS);
   // code_hash no longer matches if a newer request replaced the row during the SMTP exchange.
   return context.db.execute(sql`
     UPDATE password_codes
-    SET mail_state = ${mailState}, next_attempt_at = ${getTimeAfter(context, retryDelayMs)}
+    SET mail_state = ${mailState}, next_attempt_at = ${getRetryTime(context, attemptCount, BACKOFF)}
     WHERE member_id = ${memberId} AND code_hash = ${codeHash}`);
 }
-
-const getTimeAfter = (context, delayMs) => new Date(context.clock.now().getTime() + delayMs);

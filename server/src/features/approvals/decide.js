@@ -1,7 +1,10 @@
 import { applyDecision, getCurrentApproverId, hasDecided } from '@intray/rules/approvals/flow.js';
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { markNotificationsRead } from '../../common/notifications.js';
-import { createConflictError, createForbiddenError } from '../../lib/errors.js';
+import {
+  createConflictError,
+  createForbiddenError,
+  createVersionConflictError,
+} from '../../lib/errors.js';
 import { getReadableApproval } from './load.js';
 import { notifyAuthor, notifyCurrentApprover } from './notify.js';
 import { saveApproval } from './save.js';
@@ -26,7 +29,6 @@ function assertCanDecide(approval, member, version = approval.version) {
     throw createForbiddenError('Only the current approver can decide');
   }
   if (version !== approval.version) {
-    const message = 'This document has changed. Read it again before you decide.';
-    throw createConflictError(message, ERROR_CODES.versionConflict);
+    throw createVersionConflictError('This document has changed. Read it again before you decide.');
   }
 }

@@ -1,9 +1,8 @@
 import { getApprovalTitle } from '@intray/rules/approvals/text.js';
-import sql, { empty, raw } from 'sql-template-tag';
-import { buildReadCondition } from '../../common/access.js';
+import sql, { raw } from 'sql-template-tag';
 import { listComments } from '../../common/comments.js';
 import { listAttachments } from '../../common/files/attachments.js';
-import { createNotFoundError } from '../../lib/errors.js';
+import { getReadableRecord } from '../../common/readableRecords.js';
 
 /** The columns of `approvals a`. */
 export const APPROVAL_COLUMNS = raw(`
@@ -11,14 +10,9 @@ export const APPROVAL_COLUMNS = raw(`
   a.field_values AS "values", a.line, a.earlier_decisions, a.state, a.version, a.submission_hash,
   a.created_at, a.updated_at`);
 
-/** Returns the row of a document that `member` may read, or throws a 404. */
-export async function getReadableApproval(context, member, id, { forUpdate = false } = {}) {
-  const approval = await context.db.queryRow(sql`
-    SELECT ${APPROVAL_COLUMNS} FROM approvals a
-    WHERE a.id = ${id} AND ${buildReadCondition(member, sql`a.id`)}
-    ${forUpdate ? sql`FOR UPDATE` : empty}`);
-  if (!approval) throw createNotFoundError();
-  return approval;
+export function getReadableApproval(context, member, id, options) {
+  const select = sql`SELECT ${APPROVAL_COLUMNS} FROM approvals a WHERE a.id = ${id}`;
+  return getReadableRecord(context, member, select, options);
 }
 
 export const getApproval = async (context, member, id) =>

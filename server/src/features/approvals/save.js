@@ -1,5 +1,5 @@
 import { getListFilter, listParticipantIds } from '@intray/rules/approvals/flow.js';
-import { listValueLines } from '@intray/rules/approvals/text.js';
+import { formatFormLines } from '@intray/rules/formFields.js';
 import sql from 'sql-template-tag';
 import { addReaders, listReaderIds, removeReaders } from '../../common/access.js';
 import { deleteNotifications } from '../../common/notifications.js';
@@ -65,7 +65,7 @@ export const indexApproval = (tx, approval) =>
     title: approval.title,
     createdAt: approval.createdAt,
     texts: [
-      ...listValueLines(approval),
+      ...formatFormLines(approval.fields, approval.values),
       ...[...approval.earlierDecisions, ...approval.line].map((step) => step.comment),
       ...approval.comments.map((comment) => comment.text),
       ...approval.attachments.map((file) => file.name),

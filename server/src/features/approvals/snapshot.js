@@ -1,4 +1,5 @@
-import { getStepLabel, listValueLines, STATE_LABELS } from '@intray/rules/approvals/text.js';
+import { getStepLabel, STATE_LABELS } from '@intray/rules/approvals/text.js';
+import { formatFormLines } from '@intray/rules/formFields.js';
 import { getMember } from '../../common/members.js';
 import { getApproval } from './load.js';
 
@@ -11,11 +12,10 @@ export async function getApprovalSnapshot(context, member, id) {
 
   return {
     title: approval.title,
-    authorName: author.name,
-    createdAt: approval.createdAt,
+    headers: { Author: author.name, Date: approval.createdAt },
     text: [
       `State: ${STATE_LABELS[approval.state]}`,
-      ...listValueLines(approval),
+      ...formatFormLines(approval.fields, approval.values),
       '',
       'Approval line',
       ...stepLines,

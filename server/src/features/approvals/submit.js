@@ -6,13 +6,16 @@ import {
 } from '@intray/rules/approvals/definitions.js';
 import { applySubmission, isEditable } from '@intray/rules/approvals/flow.js';
 import { EMPTY_LINE_MESSAGE } from '@intray/rules/approvals/schemas.js';
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { parseFormValues } from '@intray/rules/formFields.js';
 import sql from 'sql-template-tag';
 import { attachFiles } from '../../common/files/attachments.js';
 import { requireActiveMembers } from '../../common/members.js';
 import { claimRecordId } from '../../common/recordIds.js';
-import { createConflictError, createFieldError } from '../../lib/errors.js';
+import {
+  createConflictError,
+  createFieldError,
+  createVersionConflictError,
+} from '../../lib/errors.js';
 import { assertNoFieldErrors } from '../../lib/validation.js';
 import { getReadableApproval, presentApproval } from './load.js';
 import { notifyCurrentApprover } from './notify.js';
@@ -35,8 +38,7 @@ async function resubmitApproval(tx, author, input) {
   if (approval.submissionHash === hashSubmission(tx, input)) return presentApproval(tx, approval);
   if (!isEditable(approval)) throw createConflictError('This document has already been submitted');
   if (input.version !== approval.version) {
-    const message = 'This document has changed. Open it again from Drafted.';
-    throw createConflictError(message, ERROR_CODES.versionConflict);
+    throw createVersionConflictError('This document has changed. Open it again from Drafted.');
   }
   return startRound(tx, author, { ...approval, ...getDocumentDefinition(approval) }, input);
 }

@@ -1,7 +1,7 @@
-import sql, { empty, raw } from 'sql-template-tag';
-import { buildReadCondition } from '../../common/access.js';
+import sql, { raw } from 'sql-template-tag';
 import { listAttachments, loadAttachmentsByItemId } from '../../common/files/attachments.js';
-import { createForbiddenError, createNotFoundError } from '../../lib/errors.js';
+import { getReadableRecord } from '../../common/readableRecords.js';
+import { createForbiddenError } from '../../lib/errors.js';
 import { mapPage, queryPage } from '../../lib/paging.js';
 
 const ITEM_COLUMNS = raw(
@@ -28,22 +28,19 @@ function buildListCondition(member, { folderId, shared }) {
 }
 
 export async function getArchiveItem(context, member, itemId) {
-  const row = await getReadableRow(context, member, itemId);
+  const row = await getReadableItem(context, member, itemId);
   return presentItem(member, row, await listAttachments(context, itemId));
 }
 
 export async function lockOwnItem(tx, member, itemId) {
-  const row = await getReadableRow(tx, member, itemId, sql`FOR UPDATE`);
+  const row = await getReadableItem(tx, member, itemId, { forUpdate: true });
   if (row.ownerId !== member.id) throw createForbiddenError('Only the owner can change this item');
   return row;
 }
 
-async function getReadableRow(context, member, itemId, lockClause = empty) {
-  const row = await context.db.queryRow(sql`
-    SELECT ${ITEM_COLUMNS}, snapshot_text FROM archive_items i
-    WHERE id = ${itemId} AND ${buildReadCondition(member, sql`i.id`)} ${lockClause}`);
-  if (!row) throw createNotFoundError();
-  return row;
+function getReadableItem(context, member, itemId, options) {
+  const select = sql`SELECT ${ITEM_COLUMNS}, snapshot_text FROM archive_items WHERE id = ${itemId}`;
+  return getReadableRecord(context, member, select, options);
 }
 
 // `file` is the upload, or the snapshot as a text file. `attachments` are the files of its source.

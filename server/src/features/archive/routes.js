@@ -1,10 +1,9 @@
 import {
   archiveItemChangesSchema,
   archiveQuerySchema,
-  newArchiveFolderSchema,
   newArchiveItemSchema,
 } from '@intray/rules/archive/schemas.js';
-import { nameInputSchema } from '@intray/rules/schemas.js';
+import { nameInputSchema, newFolderSchema } from '@intray/rules/schemas.js';
 import { toSinglePage } from '../../lib/paging.js';
 import { createArchiveItem } from './createItem.js';
 import { deleteArchiveItem, updateArchiveItem } from './editItem.js';
@@ -56,7 +55,7 @@ export const archiveRoutes = [
     method: 'POST',
     url: '/archive/folders',
     summary: 'Create an archive folder',
-    body: newArchiveFolderSchema,
+    body: newFolderSchema,
     handle: ({ context, member, body }) => createFolder(context, member, body),
   },
   {

@@ -1,6 +1,7 @@
 import { REPEAT_WINDOW_MS } from '@intray/rules/incomingMail/limits.js';
 import sql from 'sql-template-tag';
 import { definePeriodicJob } from '../../lib/jobs.js';
+import { getTimeBefore } from '../../lib/time.js';
 
 /**
  * Returns those of `memberIds` who have not yet received the message with `fingerprint`.
@@ -19,5 +20,5 @@ export async function claimReceipts(tx, memberIds, fingerprint) {
 export const receiptCleanupJob = definePeriodicJob('incomingMailReceiptCleanup', (context) =>
   context.db.execute(sql`
     DELETE FROM incoming_mail_receipts
-    WHERE received_at < ${new Date(context.clock.now() - REPEAT_WINDOW_MS)}`),
+    WHERE received_at < ${getTimeBefore(context, REPEAT_WINDOW_MS)}`),
 );

@@ -1,7 +1,6 @@
-import sql, { empty, raw } from 'sql-template-tag';
-import { buildReadCondition } from '../../common/access.js';
+import sql, { raw } from 'sql-template-tag';
 import { loadAttachmentsByItemId } from '../../common/files/attachments.js';
-import { createNotFoundError } from '../../lib/errors.js';
+import { getReadableRecord } from '../../common/readableRecords.js';
 
 /** The columns of `notes n`. */
 export const NOTE_COLUMNS = raw(`
@@ -11,14 +10,9 @@ export const NOTE_COLUMNS = raw(`
 
 const LOCKED_CONTENT = { body: null, attachments: [], attachmentIds: [] };
 
-/** Returns the row of a note that `member` may read, or throws a 404. */
-export async function getReadableNote(context, member, id, { forUpdate = false } = {}) {
-  const note = await context.db.queryRow(sql`
-    SELECT ${NOTE_COLUMNS} FROM notes n
-    WHERE n.id = ${id} AND ${buildReadCondition(member, sql`n.id`)}
-    ${forUpdate ? sql`FOR UPDATE` : empty}`);
-  if (!note) throw createNotFoundError();
-  return note;
+export function getReadableNote(context, member, id, options) {
+  const select = sql`SELECT ${NOTE_COLUMNS} FROM notes n WHERE n.id = ${id}`;
+  return getReadableRecord(context, member, select, options);
 }
 
 export async function getNote(context, member, id, options) {

@@ -1,8 +1,6 @@
+import { MAX_UNREAD_COUNT } from '@intray/rules/limits.js';
 import sql, { empty } from 'sql-template-tag';
 import { mapPage, queryPage } from '../../lib/paging.js';
-
-// The badge shows "99+" beyond this, so counting stops here.
-const MAX_UNREAD_COUNT = 100;
 
 export async function listNotifications(context, member, query) {
   const page = await queryPage(context, {

@@ -1,6 +1,7 @@
-import { MAX_PAGE_SIZE } from '@intray/rules/limits.js';
-import { NOTIFICATION_MODULES } from '@intray/rules/modules.js';
-import { createSetSchema, idSchema, pageQuerySchema, yup } from '@intray/rules/schemas.js';
+import {
+  notificationQuerySchema,
+  notificationSelectionSchema,
+} from '@intray/rules/notifications/schemas.js';
 import { markNotificationsRead } from '../../common/notifications.js';
 import { countUnreadNotifications, listNotifications, loadNotificationEvent } from './feed.js';
 
@@ -10,14 +11,14 @@ export const notificationsFeature = {
       method: 'GET',
       url: '/notifications',
       summary: 'List my notifications',
-      query: pageQuerySchema.shape({ module: yup.string().oneOf(NOTIFICATION_MODULES) }),
+      query: notificationQuerySchema,
       handle: ({ context, member, query }) => listNotifications(context, member, query),
     },
     {
       method: 'POST',
       url: '/notifications/read',
       summary: 'Mark notifications as read; without ids, all of them',
-      body: yup.object({ ids: createSetSchema(idSchema, MAX_PAGE_SIZE) }),
+      body: notificationSelectionSchema,
       handleInTransaction: ({ tx, member, body }) => markNotificationsRead(tx, member, body),
     },
   ],

@@ -1,6 +1,5 @@
-import { getZonedDate } from '@intray/rules/dates.js';
 import sql from 'sql-template-tag';
-import { getCompany } from '../../common/companies.js';
+import { getCompanyDate } from '../../common/companies.js';
 import { queryPage } from '../../lib/paging.js';
 import { TASK_COLUMNS } from './queries.js';
 
@@ -8,7 +7,7 @@ import { TASK_COLUMNS } from './queries.js';
 
 /** Lists the open tasks of `member` that are due today, then the overdue ones. */
 export async function listDueTasks(context, member, query) {
-  const today = await getCompanyDate(context, member);
+  const today = await getCompanyDate(context, member.companyId);
   return queryPage(context, {
     select: sql`
       SELECT ${TASK_COLUMNS}, (SELECT name FROM projects p WHERE p.id = project_id) AS project_name
@@ -19,13 +18,8 @@ export async function listDueTasks(context, member, query) {
 }
 
 export async function countTasksDueToday(context, member) {
-  const today = await getCompanyDate(context, member);
+  const today = await getCompanyDate(context, member.companyId);
   return context.db.queryRow(sql`
     SELECT count(*) AS tasks_due_today
     FROM tasks WHERE assignee_id = ${member.id} AND status <> 'done' AND due_date = ${today}`);
-}
-
-async function getCompanyDate(context, { companyId }) {
-  const { timeZone } = await getCompany(context, companyId);
-  return getZonedDate(context.clock.now(), timeZone);
 }

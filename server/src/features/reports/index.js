@@ -7,7 +7,7 @@ import { countUnreadReports } from './reading/listReports.js';
 import { readingRoutes } from './reading/routes.js';
 import { writingRoutes } from './writing/routes.js';
 
-export { getReportSnapshot } from './reading/reportDetail.js';
+export { getReportSnapshot } from './reading/snapshot.js';
 
 export const reportsFeature = {
   routes: [...writingRoutes, ...readingRoutes, ...formRoutes, ...teamRoutes, ...awayRoutes],

@@ -8,7 +8,7 @@ import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError } from '../../lib/errors.js';
 import { removePeers } from './meetings/leave.js';
 import { createReadPositions } from './readPositions.js';
-import { lockMemberRoom } from './roomAccess.js';
+import { lockReadableRoom } from './roomAccess.js';
 import { getRoom } from './roomQueries.js';
 
 export async function createRoom(tx, creator, input) {
@@ -24,12 +24,12 @@ export async function createRoom(tx, creator, input) {
 }
 
 export async function addRoomMembers(tx, member, roomId, memberIds) {
-  await insertMembers(tx, member, await lockMemberRoom(tx, member, roomId), memberIds);
+  await insertMembers(tx, member, await lockReadableRoom(tx, member, roomId), memberIds);
   return getRoom(tx, member, roomId);
 }
 
 export async function leaveRoom(tx, member, roomId) {
-  await lockMemberRoom(tx, member, roomId);
+  await lockReadableRoom(tx, member, roomId);
   await removePeers(tx, roomId, sql`member_id = ${member.id}`);
   await removeReaders(tx, [roomId], [member.id]);
   await deleteNotifications(tx, roomId, [member.id]);

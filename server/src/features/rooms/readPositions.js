@@ -1,10 +1,8 @@
+import { MAX_UNREAD_COUNT } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
 import { markNotificationsRead } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
-import { lockMemberRoom } from './roomAccess.js';
-
-// A badge shows "99+" from here on, so counting stops here in each room.
-const MAX_UNREAD_COUNT = 100;
+import { lockReadableRoom } from './roomAccess.js';
 
 /** The number of others' messages after the position `room_read_positions p`. */
 export const UNREAD_COUNT_EXPRESSION = sql`(
@@ -32,7 +30,7 @@ export const advanceSenderPosition = (tx, room, senderId) =>
 
 /** Also marks as read the notifications about the room and about the mentions up to `sequence`. */
 export async function markRoomRead(tx, member, roomId, sequence = Infinity) {
-  const room = await lockMemberRoom(tx, member, roomId);
+  const room = await lockReadableRoom(tx, member, roomId);
   const readSequence = Math.min(sequence, room.lastSequence);
   const mentions = await listUnreadMentions(tx, member, roomId, readSequence);
   await markNotificationsRead(tx, member, {

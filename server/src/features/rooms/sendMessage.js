@@ -6,10 +6,10 @@ import { claimRecordId } from '../../common/recordIds.js';
 import { indexItem } from '../../common/search/indexing.js';
 import { getMessage } from './messageHistory.js';
 import { advanceSenderPosition } from './readPositions.js';
-import { lockMemberRoom } from './roomAccess.js';
+import { lockReadableRoom } from './roomAccess.js';
 
 export async function sendMessage(tx, sender, roomId, input) {
-  const room = await lockMemberRoom(tx, sender, roomId);
+  const room = await lockReadableRoom(tx, sender, roomId);
   const { id, isRepeat } = await claimRecordId(tx, sender, 'chatMessage', input.id);
   if (isRepeat) return getMessage(tx, roomId, id);
 

@@ -7,7 +7,7 @@ import {
   createForbiddenError,
   createNotFoundError,
 } from '../../../lib/errors.js';
-import { assertVersion, createVersionConflictError } from '../records/conflicts.js';
+import { assertVersion, createMailConflictError } from '../records/conflicts.js';
 import { notifySender, quoteSubject } from '../records/events.js';
 import { appendHistory } from '../records/history.js';
 import { findMailRow, lockMailRow, updateMailRow } from '../records/mailRows.js';
@@ -32,7 +32,7 @@ export async function decideMail(tx, member, mailId, { action, comment, version 
   const type = EVENT_TYPES_BY_ACTION[action];
   if (isCurrentApprover(mail, member)) {
     // Without a version, a decision is unambiguous only if this approver was shown just one.
-    if (version === undefined && requestCount > 1) throw createVersionConflictError();
+    if (version === undefined && requestCount > 1) throw createMailConflictError();
     assertVersion(mail, version);
     const event = { type, actorId: member.id, version: mail.version, text: comment || null };
     await applyDecision(tx, member, mail, event);

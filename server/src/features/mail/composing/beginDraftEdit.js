@@ -1,9 +1,8 @@
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { isEditable } from '@intray/rules/mail/states.js';
 import { listReaderIds } from '../../../common/access.js';
 import { assertCurrentDraft, getNextEditor } from '../../../common/draftVersions.js';
 import { claimRecordId } from '../../../common/recordIds.js';
-import { createConflictError } from '../../../lib/errors.js';
+import { createConflictError, createVersionConflictError } from '../../../lib/errors.js';
 import { assertNotReleased } from '../records/conflicts.js';
 import { lockMailRow } from '../records/mailRows.js';
 
@@ -30,7 +29,7 @@ async function lockStoredMail(tx, sender, mailId) {
   const mail = await lockMailRow(tx, mailId);
   const readerIds = await listReaderIds(tx, mailId);
   if (readerIds.includes(sender.id)) return mail;
-  throw createConflictError('This draft has been deleted', ERROR_CODES.versionConflict);
+  throw createVersionConflictError('This draft has been deleted');
 }
 
 // The password is left out, because it is kept only as an argon2id hash.

@@ -2,7 +2,7 @@ import { PASSWORD_LENGTH_MESSAGE } from '@intray/rules/mail/passwords.js';
 import { listRecipients } from '@intray/rules/mail/recipients.js';
 import { createFieldError } from '../../../lib/errors.js';
 import { verifyPassword } from '../../../lib/passwords.js';
-import { createVersionConflictError } from '../records/conflicts.js';
+import { createMailConflictError } from '../records/conflicts.js';
 import { findPasswordRow, writePasswordRow } from '../records/passwordRows.js';
 
 /**
@@ -44,5 +44,5 @@ export async function assertSamePassword(tx, mail, password) {
   // could guess that one by repeating a reply.
   const passwordRow = await findPasswordRow(tx, mail.id);
   const isSame = await verifyPassword(passwordRow?.passwordHash, password);
-  if (!isSame) throw createVersionConflictError();
+  if (!isSame) throw createMailConflictError();
 }

@@ -1,14 +1,14 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@intray/rules/limits.js';
 import { DELIVERY_RETRY_PERIOD_MS, DELIVERY_WARNING_DELAY_MS } from '@intray/rules/mail/limits.js';
 import sql from 'sql-template-tag';
+import { getRetryTime } from '../../../lib/time.js';
 import { DELIVERY_COLUMNS, getLinkExpiry } from '../records/deliveryRows.js';
 import { publishMailChange } from '../records/events.js';
 import { lockMailRow } from '../records/mailRows.js';
 import { reportDelayedDeliveries, reportFailedDeliveries } from './failures.js';
 import { findRefusal } from './refusals.js';
 
-const FIRST_RETRY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
+const BACKOFF = { firstDelayMs: 15 * SECOND_MS, maxDelayMs: 30 * MINUTE_MS };
 
 /** Stores what the relay answered for each delivery whose lease `attempt` still holds. */
 export async function recordAttempt(tx, attempt, relayResult) {
@@ -59,13 +59,8 @@ const markFailed = (tx, delivery, reason) =>
     UPDATE mail_deliveries SET state = 'failed', reason = ${reason}, state_changed_at = ${tx.clock.now()}
     WHERE id = ${delivery.id} RETURNING address, reason`);
 
-function scheduleRetry(tx, delivery, reason, isDelayReported) {
-  const delayMs = Math.min(
-    FIRST_RETRY_DELAY_MS * 2 ** (delivery.attemptCount - 1),
-    MAX_RETRY_DELAY_MS,
-  );
-  return tx.db.execute(sql`
+const scheduleRetry = (tx, delivery, reason, isDelayReported) =>
+  tx.db.execute(sql`
     UPDATE mail_deliveries SET reason = ${reason}, is_delay_reported = ${isDelayReported},
-      next_attempt_at = ${new Date(tx.clock.now().getTime() + delayMs)}
+      next_attempt_at = ${getRetryTime(tx, delivery.attemptCount, BACKOFF)}
     WHERE id = ${delivery.id}`);
-}

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
 import { enqueueJobs } from '../../../lib/jobs.js';
+import { getTimeAfter } from '../../../lib/time.js';
 import { runTransaction } from '../../../lib/transactions.js';
 import { DELIVERY_COLUMNS } from '../records/deliveryRows.js';
 import { lockMailRow } from '../records/mailRows.js';
@@ -46,17 +47,16 @@ async function relayNextBatch(context, mailId) {
 async function leaseDueDeliveries(tx, mailId) {
   const mail = await lockMailRow(tx, mailId);
   if (!mail) return null;
-  const now = tx.clock.now();
   // Each recipient of secure mail gets a notice with their own link.
   const deliveries = await tx.db.queryRows(sql`
     SELECT ${DELIVERY_COLUMNS} FROM mail_deliveries d
-    WHERE d.mail_id = ${mailId} AND d.state = 'waiting' AND d.next_attempt_at <= ${now}
+    WHERE d.mail_id = ${mailId} AND d.state = 'waiting' AND d.next_attempt_at <= ${tx.clock.now()}
     ORDER BY d.next_attempt_at, d.position LIMIT ${mail.secure ? 1 : MAX_BATCH_SIZE}`);
   if (deliveries.length === 0) return null;
 
   const timeoutMs = deliveries[0].attemptCount === 0 ? FIRST_ATTEMPT_TIMEOUT_MS : RETRY_TIMEOUT_MS;
   const signal = AbortSignal.timeout(timeoutMs);
-  const leaseEnd = new Date(now.getTime() + timeoutMs + LEASE_MARGIN_MS);
+  const leaseEnd = getTimeAfter(tx, timeoutMs + LEASE_MARGIN_MS);
   await tx.db.execute(sql`
     UPDATE mail_deliveries SET attempt_count = attempt_count + 1, next_attempt_at = ${leaseEnd}
     WHERE id = ANY (${deliveries.map((delivery) => delivery.id)})`);

@@ -1,12 +1,11 @@
 import {
   blockedSenderSchema,
   mailChangeSchema,
-  mailFolderSchema,
   mailListQuerySchema,
   mailRestoreSchema,
   mailSelectionSchema,
 } from '@intray/rules/mail/schemas.js';
-import { nameInputSchema } from '@intray/rules/schemas.js';
+import { nameInputSchema, newFolderSchema } from '@intray/rules/schemas.js';
 import { toSinglePage } from '../../../lib/paging.js';
 import { blockSender, listBlockedSenders, unblockSender } from './blockedSenders.js';
 import { changeMail } from './changeMail.js';
@@ -66,7 +65,7 @@ export const mailboxRoutes = [
     method: 'POST',
     url: '/mail/folders',
     summary: 'Create a folder',
-    body: mailFolderSchema,
+    body: newFolderSchema,
     handleInTransaction: ({ tx, member, body }) => createFolder(tx, member, body),
   },
   {

@@ -1,5 +1,6 @@
 import { LINK_REQUEST_INTERVAL_MS } from '@intray/rules/mail/limits.js';
 import sql from 'sql-template-tag';
+import { getTimeBefore } from '../../../lib/time.js';
 import { runTransaction } from '../../../lib/transactions.js';
 import { getAccessState } from '../records/deliveryRows.js';
 import { notifySender, publishMailChange, quoteSubject } from '../records/events.js';
@@ -22,11 +23,11 @@ export async function requestExtension(context, { token }) {
 // A repeat within LINK_REQUEST_INTERVAL_MS succeeds without notifying the sender again.
 const notifyOfRequest = (context, { mail, delivery }, timeColumn, phrase) =>
   runTransaction(context, async (tx) => {
-    const now = tx.clock.now();
+    const cutoff = getTimeBefore(tx, LINK_REQUEST_INTERVAL_MS);
     const updatedCount = await tx.db.execute(sql`
-      UPDATE mail_deliveries SET ${timeColumn} = ${now}
+      UPDATE mail_deliveries SET ${timeColumn} = ${tx.clock.now()}
       WHERE id = ${delivery.id}
-        AND (${timeColumn} IS NULL OR ${timeColumn} <= ${new Date(now - LINK_REQUEST_INTERVAL_MS)})`);
+        AND (${timeColumn} IS NULL OR ${timeColumn} <= ${cutoff})`);
     if (updatedCount === 0) return;
     await notifySender(tx, mail, `${delivery.address} ${phrase} ${quoteSubject(mail)}`);
     await publishMailChange(tx, mail);

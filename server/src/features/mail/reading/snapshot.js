@@ -1,5 +1,10 @@
 import { MAIL_ERROR_CODES } from '@intray/rules/mail/errorCodes.js';
-import { addDisplayNames } from '@intray/rules/mail/recipients.js';
+import {
+  addDisplayNames,
+  formatAddressList,
+  formatNamedAddress,
+} from '@intray/rules/mail/recipients.js';
+import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { createForbiddenError } from '../../../lib/errors.js';
 import { assertReleased } from '../records/conflicts.js';
 import { getMail } from './getMail.js';
@@ -12,12 +17,13 @@ export async function getMailSnapshot(context, member, mailId) {
   }
   assertReleased(mail);
   return {
-    subject: mail.subject,
-    from: mail.from,
-    to: addDisplayNames(mail, mail.to),
-    cc: addDisplayNames(mail, mail.cc),
-    external: mail.external,
-    sentAt: mail.sentAt,
+    title: getSubjectLabel(mail),
+    headers: {
+      From: formatNamedAddress(mail.from) + (mail.external ? ' (outside the company)' : ''),
+      To: formatAddressList(addDisplayNames(mail, mail.to)),
+      Cc: formatAddressList(addDisplayNames(mail, mail.cc)),
+      Date: mail.sentAt,
+    },
     text: mail.body,
     fileIds: mail.attachmentIds,
   };

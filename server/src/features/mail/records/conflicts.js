@@ -1,7 +1,6 @@
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { MAIL_ERROR_CODES } from '@intray/rules/mail/errorCodes.js';
 import { isReleased } from '@intray/rules/mail/states.js';
-import { createConflictError } from '../../../lib/errors.js';
+import { createConflictError, createVersionConflictError } from '../../../lib/errors.js';
 
 export function assertNotReleased(mail) {
   if (isReleased(mail)) throw createConflictError('Already sent', MAIL_ERROR_CODES.alreadySent);
@@ -17,8 +16,8 @@ export function assertSecure(mail) {
 
 /** Throws a 409 if the caller gave an `expectedVersion` and `mail` has another. */
 export function assertVersion(mail, expectedVersion = mail.version) {
-  if (expectedVersion !== mail.version) throw createVersionConflictError();
+  if (expectedVersion !== mail.version) throw createMailConflictError();
 }
 
-export const createVersionConflictError = () =>
-  createConflictError('This mail has changed since you opened it', ERROR_CODES.versionConflict);
+export const createMailConflictError = () =>
+  createVersionConflictError('This mail has changed since you opened it');

@@ -1,6 +1,6 @@
 import sql, { join, raw } from 'sql-template-tag';
-import { assertCanRead } from '../../../common/access.js';
-import { createForbiddenError, createNotFoundError } from '../../../lib/errors.js';
+import { getReadableRecord } from '../../../common/readableRecords.js';
+import { createForbiddenError } from '../../../lib/errors.js';
 
 /** The columns of `mails m` that make a mail row. */
 export const MAIL_COLUMNS = raw(`
@@ -18,20 +18,15 @@ export async function lockOwnMail(tx, member, mailId) {
   return mail;
 }
 
-export async function lockReadableMail(tx, member, mailId) {
-  const mail = await lockMailRow(tx, mailId);
-  if (!mail) throw createNotFoundError();
-  await assertCanRead(tx, member, mailId);
-  return mail;
-}
+export const lockReadableMail = (tx, member, mailId) =>
+  getReadableRecord(tx, member, buildMailSelect(mailId), { forUpdate: true });
 
 // The functions below check no access.
 
-export const findMailRow = (context, mailId) =>
-  context.db.queryRow(sql`SELECT ${MAIL_COLUMNS} FROM mails m WHERE m.id = ${mailId}`);
+export const findMailRow = (context, mailId) => context.db.queryRow(buildMailSelect(mailId));
 
 export const lockMailRow = (tx, mailId) =>
-  tx.db.queryRow(sql`SELECT ${MAIL_COLUMNS} FROM mails m WHERE m.id = ${mailId} FOR NO KEY UPDATE`);
+  tx.db.queryRow(sql`${buildMailSelect(mailId)} FOR NO KEY UPDATE`);
 
 /** The keys of `fields` are column names in camelCase, and must not come from a request. */
 export const insertMailRow = (tx, fields) =>
@@ -50,6 +45,8 @@ export async function listDueMailIds(context, state) {
     ORDER BY due_at`);
   return mails.map((mail) => mail.id);
 }
+
+const buildMailSelect = (mailId) => sql`SELECT ${MAIL_COLUMNS} FROM mails m WHERE m.id = ${mailId}`;
 
 const buildColumnList = (fields) => raw(Object.keys(fields).map(toQuotedColumn).join(', '));
 

@@ -1,5 +1,5 @@
 import { MAX_BODY_LENGTH } from '@intray/rules/limits.js';
-import { addDisplayNames, formatNamedAddress } from '@intray/rules/mail/recipients.js';
+import { addDisplayNames, formatAddressList } from '@intray/rules/mail/recipients.js';
 import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { sliceText } from '@intray/rules/text.js';
 import { indexItem } from '../../../common/search/indexing.js';
@@ -15,7 +15,7 @@ export function indexMail(tx, mail, { body, files }) {
     module: 'mail',
     itemId: mail.id,
     title: getSubjectLabel(mail),
-    texts: [...(mail.secure ? [] : contentTexts), people.map(formatNamedAddress).join(', ')],
+    texts: [...(mail.secure ? [] : contentTexts), formatAddressList(people)],
     createdAt: tx.clock.now(),
   });
 }

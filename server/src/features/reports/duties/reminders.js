@@ -4,6 +4,7 @@ import { DUTY_REMINDER_LEAD_MS } from '@intray/rules/reports/limits.js';
 import sql from 'sql-template-tag';
 import { notifyMembers } from '../../../common/notifications.js';
 import { definePeriodicJob } from '../../../lib/jobs.js';
+import { getTimeBefore } from '../../../lib/time.js';
 import { runTransaction } from '../../../lib/transactions.js';
 import { listFilingStates, loadDutyDay } from './filingStates.js';
 
@@ -11,7 +12,7 @@ import { listFilingStates, loadDutyDay } from './filingStates.js';
 const REMINDER_RETENTION_MS = 3 * DAY_MS;
 
 export const dutyReminderJob = definePeriodicJob('remindOfReportDuties', async (context) => {
-  const cutoffDate = getZonedDate(context.clock.now() - REMINDER_RETENTION_MS, 'UTC');
+  const cutoffDate = getZonedDate(getTimeBefore(context, REMINDER_RETENTION_MS), 'UTC');
   await context.db.execute(sql`DELETE FROM report_reminders WHERE sent_on < ${cutoffDate}`);
   const companies = await context.db.queryRows(sql`
     SELECT DISTINCT f.company_id FROM report_duties d JOIN report_forms f ON f.id = d.form_id

@@ -1,14 +1,13 @@
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
 import { getDutyChangeDate } from '@intray/rules/reports/duties.js';
 import { MAX_REPORT_FORM_COUNT } from '@intray/rules/reports/limits.js';
 import sql from 'sql-template-tag';
 import { publishToCompany } from '../../../common/realtime/publish.js';
 import { claimRecordId } from '../../../common/recordIds.js';
 import {
-  createConflictError,
   createFieldError,
   createInvalidError,
   createNotFoundError,
+  createVersionConflictError,
 } from '../../../lib/errors.js';
 import { loadDutyDay } from '../duties/filingStates.js';
 import { loadUnitsById } from '../units.js';
@@ -33,8 +32,9 @@ export async function updateForm(tx, admin, id, input) {
   const form = await lockForm(tx, admin, id);
   if (input.type !== form.type) throw createFieldError('type', 'A form keeps its type');
   if ((input.version ?? form.version) !== form.version) {
-    const message = 'Someone else changed this form. Open it again to see their changes.';
-    throw createConflictError(message, ERROR_CODES.versionConflict);
+    throw createVersionConflictError(
+      'Someone else changed this form. Open it again to see their changes.',
+    );
   }
   return saveFormVersion(tx, admin, id, input);
 }

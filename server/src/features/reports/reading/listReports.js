@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from '@intray/rules/limits.js';
 import { listFilledFields } from '@intray/rules/reports/layout.js';
 import { MAX_TEAM_DAY_TEXT_LENGTH } from '@intray/rules/reports/limits.js';
 import { createExcerpt, sliceText } from '@intray/rules/text.js';
@@ -7,8 +8,6 @@ import { buildMatchingIdsQuery } from '../../../common/search/matching.js';
 import { mapPage, queryPage } from '../../../lib/paging.js';
 import { buildFormExpression } from '../reportAccess.js';
 
-// A badge shows "99+" beyond this, so counting stops here.
-const MAX_UNREAD_COUNT = 100;
 const MAX_FIGURE_COUNT = 3;
 
 export const LIST_SORT_KEYS = {

@@ -1,4 +1,3 @@
-import { renderReportText } from '@intray/rules/reports/layout.js';
 import sql, { raw } from 'sql-template-tag';
 import { listComments } from '../../../common/comments.js';
 import { listAttachments } from '../../../common/files/attachments.js';
@@ -36,12 +35,4 @@ export async function getRevision(context, member, { id, revisionId }) {
     FROM report_revisions WHERE id = ${revisionId} AND report_id = ${id}`);
   if (!revision) throw createNotFoundError();
   return { ...revision, attachments: await listAttachments(context, revisionId) };
-}
-
-/** Returns a report that `member` may read as plain text with its file ids, or throws a 404. */
-export async function getReportSnapshot(context, member, id) {
-  const report = await getReadableReport(context, member, id);
-  const { title, authorId, reportDate, createdAt } = report;
-  const fileIds = (await listAttachments(context, id)).map((file) => file.id);
-  return { title, authorId, reportDate, createdAt, text: renderReportText(report), fileIds };
 }

@@ -1,6 +1,5 @@
-import { getZonedDate } from '@intray/rules/dates.js';
 import sql from 'sql-template-tag';
-import { getCompany } from '../../../common/companies.js';
+import { getCompanyDate } from '../../../common/companies.js';
 import { parseFormContent } from '../forms/formQueries.js';
 import { getReport } from '../reading/reportDetail.js';
 import { assertOnlyDaily } from './dailyUniqueness.js';
@@ -24,8 +23,7 @@ export async function fileReport(tx, author, input) {
 async function insertReport(tx, author, id, input) {
   const { type, formId, title, body, needsAnswer } = input;
   const now = tx.clock.now();
-  const { timeZone } = await getCompany(tx, author.companyId);
-  const reportDate = input.reportDate ?? getZonedDate(now, timeZone);
+  const reportDate = input.reportDate ?? (await getCompanyDate(tx, author.companyId));
   const { form, values } = await parseFormContent(tx, author, input);
   await assertOnlyDaily(tx, author, { id, type, formId, reportDate });
   await tx.db.execute(sql`

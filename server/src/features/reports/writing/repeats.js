@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { ERROR_CODES } from '@intray/rules/errorCodes.js';
-import { createConflictError } from '../../../lib/errors.js';
+import { createVersionConflictError } from '../../../lib/errors.js';
 
 // A file may be uploaded again for a retry, so only the number of files is compared.
 export function hashSubmission(input) {
@@ -17,6 +16,5 @@ export function hashSubmission(input) {
  */
 export function assertSameSubmission(earlier, input) {
   if (earlier.submissionHash === hashSubmission(input)) return;
-  const message = 'This draft was already filed, with other text';
-  throw createConflictError(message, ERROR_CODES.versionConflict);
+  throw createVersionConflictError('This draft was already filed, with other text');
 }

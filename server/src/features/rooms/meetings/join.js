@@ -5,14 +5,14 @@ import sql from 'sql-template-tag';
 import { listReaderIds } from '../../../common/access.js';
 import { notifyMembers } from '../../../common/notifications.js';
 import { createConflictError } from '../../../lib/errors.js';
-import { lockMemberRoom } from '../roomAccess.js';
+import { lockReadableRoom } from '../roomAccess.js';
 import { getLeaseExpiry, removeExpiredPeers } from './leases.js';
 import { getMeeting, listOngoingMeetings } from './queries.js';
 import { recordMeetingChange } from './recordChange.js';
 
 /** Starts or joins the room's meeting. Returns the meeting, with `peerId` and `iceServers`. */
 export async function joinMeeting(tx, member, connectionId, { roomId, isMuted, isCameraOn }) {
-  const room = await lockMemberRoom(tx, member, roomId);
+  const room = await lockReadableRoom(tx, member, roomId);
   await removeExpiredPeers(tx, roomId);
   const [ongoingMeeting] = await listOngoingMeetings(tx, [roomId]);
   if (ongoingMeeting) assertHasCapacity(ongoingMeeting, member);

@@ -1,5 +1,6 @@
 import { PARTICIPANT_LEASE_MS } from '@intray/rules/rooms/limits.js';
 import sql from 'sql-template-tag';
+import { getTimeAfter } from '../../../lib/time.js';
 import { removePeers } from './leave.js';
 
 /** Removes the peers of a server process that died without running its socket close hooks. */
@@ -23,7 +24,6 @@ export const renewPeerLeases = (context, connectionIds) =>
     UPDATE meeting_peers SET lease_expires_at = ${getLeaseExpiry(context)}
     WHERE connection_id = ANY (${connectionIds})`);
 
-export const getLeaseExpiry = (context) =>
-  new Date(context.clock.now().getTime() + PARTICIPANT_LEASE_MS);
+export const getLeaseExpiry = (context) => getTimeAfter(context, PARTICIPANT_LEASE_MS);
 
 const buildExpiredCondition = (context) => sql`lease_expires_at <= ${context.clock.now()}`;

@@ -1,4 +1,4 @@
-import { requestConfirmation } from '../store/overlayStore';
+import { requestConfirmation } from '../store/confirmationStore';
 import { useAction } from './useAction';
 
 /** Like `useAction`, but first shows `confirmation` (see `requestConfirmation`). */

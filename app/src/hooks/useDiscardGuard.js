@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { goBackIfFocused } from '../services/navigation';
-import { requestConfirmation } from '../store/overlayStore';
+import { requestConfirmation } from '../store/confirmationStore';
 
 /**
  * Asks before the screen closes with unsaved changes in `form`. It is for forms without a draft.

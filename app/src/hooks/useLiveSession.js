@@ -6,7 +6,7 @@ import { rootNavigation } from '../services/navigation';
 import { showToast } from '../services/toasts';
 import { directoryStore } from '../store/directoryStore';
 import { homeStore } from '../store/homeStore';
-import { signatureStore } from '../store/mailStore';
+import { signatureStore } from '../store/mail/mailStore';
 import { notificationListStore, openNotification } from '../store/notificationStore';
 
 const SESSION_STORES = [directoryStore, homeStore, signatureStore];

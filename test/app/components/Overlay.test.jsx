@@ -4,7 +4,7 @@ import ActionSheet from '../../../app/src/components/common/ActionSheet';
 import Sheet from '../../../app/src/components/common/Sheet';
 import { keyboard } from '../../../app/src/device/keyboard';
 import { setDevice } from '../../../app/src/services/device';
-import { requestConfirmation } from '../../../app/src/store/overlayStore';
+import { requestConfirmation } from '../../../app/src/store/confirmationStore';
 
 const IS_IOS = Platform.OS === 'ios';
 

@@ -10,8 +10,8 @@ import {
 } from '../../../app/src/components/navigation/stacks/accountStack';
 import { FULL_SCREENS, TAB_SCREENS } from '../../../app/src/components/navigation/stacks/index';
 import { rootNavigation, TABS_SCREEN } from '../../../app/src/services/navigation';
-import { closeSideMenu } from '../../../app/src/store/overlayStore';
 import { usePreferenceStore } from '../../../app/src/store/preferenceStore';
+import { closeSideMenu } from '../../../app/src/store/sideMenuStore';
 import { SAMPLE_COMPANY } from '../../../dev/sampleCompany/people';
 import { pressButton, renderPhoneApp } from '../support/phoneApp';
 import { listRenderFaults } from '../support/renderFaults';

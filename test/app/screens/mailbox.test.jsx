@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { getDevice } from '../../../app/src/services/device';
-import { conversationStore } from '../../../app/src/store/mailboxStore';
+import { conversationStore } from '../../../app/src/store/mail/mailboxStore';
 import { installFakeServer } from '../support/fakeSession';
 import { pressButton, renderPhoneApp, submitSignIn } from '../support/phoneApp';
 

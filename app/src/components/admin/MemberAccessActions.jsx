@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { updateMember } from '../../store/adminStore';
+import { requestConfirmation } from '../../store/confirmationStore';
 import { getDirectory } from '../../store/directoryStore';
-import { requestConfirmation } from '../../store/overlayStore';
 import { getAccount, useCurrentMember } from '../../store/sessionStore';
 import AppButton from '../common/AppButton';
 import FirstPasswordSheet from './FirstPasswordSheet';

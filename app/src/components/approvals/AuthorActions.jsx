@@ -5,8 +5,8 @@ import { useAction } from '../../hooks/useAction';
 import { goBackIfFocused, openScreen } from '../../services/navigation';
 import { showToast } from '../../services/toasts';
 import { deleteApprovalDraft, withdrawApproval } from '../../store/approvalStore';
+import { requestConfirmation } from '../../store/confirmationStore';
 import { useDirectory } from '../../store/directoryStore';
-import { requestConfirmation } from '../../store/overlayStore';
 import AppButton from '../common/AppButton';
 import NoticeStrip from '../common/NoticeStrip';
 

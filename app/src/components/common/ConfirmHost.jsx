@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
-import { answerConfirmation, useOverlayStore } from '../../store/overlayStore';
+import { answerConfirmation, useConfirmationStore } from '../../store/confirmationStore';
 import AppButton from './AppButton';
 import AppText from './AppText';
 import IconTile from './IconTile';
@@ -9,12 +9,12 @@ import IconTile from './IconTile';
 /** Shows the dialog of `requestConfirmation`. It is a plain view, so it can cover an open sheet. */
 const ConfirmHost = () => {
   const hostId = useId();
-  const confirmation = useOverlayStore((state) => state.confirmation);
-  const isTopHost = useOverlayStore(({ confirmHostIds: ids }) => ids[ids.length - 1] === hostId);
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  const isTopHost = useConfirmationStore((state) => state.hostIds.at(-1) === hostId);
 
   useEffect(() => {
     const updateHostIds = (update) =>
-      useOverlayStore.setState((state) => ({ confirmHostIds: update(state.confirmHostIds) }));
+      useConfirmationStore.setState((state) => ({ hostIds: update(state.hostIds) }));
     updateHostIds((ids) => [...ids, hostId]);
     return () => updateHostIds((ids) => ids.filter((id) => id !== hostId));
   }, [hostId]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../../hooks/useAction';
 import { goBackIfFocused } from '../../services/navigation';
-import { requestConfirmation } from '../../store/overlayStore';
+import { requestConfirmation } from '../../store/confirmationStore';
 import IconButton from './IconButton';
 
 /** A composer's header button. It asks first, then calls `onDiscard` and closes the screen. */

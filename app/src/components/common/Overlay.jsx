@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { getDevice } from '../../services/device';
-import { answerConfirmation } from '../../store/overlayStore';
+import { answerConfirmation } from '../../store/confirmationStore';
 import { recordModalDismissal, runAfterModalCloses } from '../../utils/modals';
 import ConfirmHost from './ConfirmHost';
 import ToastHost from './ToastHost';

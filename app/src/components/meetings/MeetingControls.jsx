@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { toggleMedia, useMeetingStore } from '../../store/meetingStore';
+import { toggleMedia, useMeetingStore } from '../../store/rooms/meetingStore';
 import AppText from '../common/AppText';
 import FooterBar from '../common/FooterBar';
 import IconTile from '../common/IconTile';

@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { useMeetingStore } from '../../store/meetingStore';
+import { useMeetingStore } from '../../store/rooms/meetingStore';
 import AppText from '../common/AppText';
 import ParticipantTile from './ParticipantTile';
 

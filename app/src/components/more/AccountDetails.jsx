@@ -3,7 +3,7 @@ import { useDirectory } from '../../store/directoryStore';
 import { useCompany } from '../../store/sessionStore';
 import Card from '../common/Card';
 import DetailRow from '../common/DetailRow';
-import IdentityCard from './IdentityCard';
+import IdentityCard from '../common/IdentityCard';
 
 /** The fields of `member` that administrators manage, followed by `children`. */
 const AccountDetails = ({ member, children }) => {

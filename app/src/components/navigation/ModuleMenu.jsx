@@ -1,7 +1,7 @@
 import { MODULE_SHORTCUTS } from '../../constants/modules';
 import { openTabScreen } from '../../services/navigation';
 import { useHomeValue } from '../../store/homeStore';
-import { closeSideMenu, useOverlayStore } from '../../store/overlayStore';
+import { closeSideMenu, useSideMenuStore } from '../../store/sideMenuStore';
 import SideMenu from './SideMenu';
 import SideMenuItem from './SideMenuItem';
 
@@ -11,7 +11,7 @@ const ENTRIES = [
 ];
 
 const ModuleMenu = ({ activeScreen }) =>
-  useOverlayStore((state) => state.isSideMenuOpen) ? (
+  useSideMenuStore((state) => state.isOpen) ? (
     <SideMenu label="Modules" onClose={closeSideMenu}>
       {ENTRIES.map((entry) => (
         <ModuleMenuItem key={entry.screen} entry={entry} isActive={entry.screen === activeScreen} />

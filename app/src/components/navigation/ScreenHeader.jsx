@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openSideMenu } from '../../store/overlayStore';
+import { openSideMenu } from '../../store/sideMenuStore';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import MenuTile from './MenuTile';

@@ -1,6 +1,6 @@
 import { useAction } from '../../hooks/useAction';
+import { requestConfirmation } from '../../store/confirmationStore';
 import { cancelNote } from '../../store/noteStore';
-import { requestConfirmation } from '../../store/overlayStore';
 import { useCompany } from '../../store/sessionStore';
 import { formatZonedInstant } from '../../utils/format';
 import NoticeStrip from '../common/NoticeStrip';

@@ -1,7 +1,7 @@
 import { useCachedData } from '../../hooks/useCachedData';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
-import { reportFormStore } from '../../store/reportFormStore';
-import { reportOverviewStore } from '../../store/reportTeamStore';
+import { reportFormStore } from '../../store/reports/reportFormStore';
+import { reportOverviewStore } from '../../store/reports/reportTeamStore';
 import DutyCard from './DutyCard';
 import TeamDayCard from './team/TeamDayCard';
 

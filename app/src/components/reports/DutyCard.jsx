@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { openScreen } from '../../services/navigation';
-import { useReportDrafts } from '../../store/reportDraftStore';
+import { useReportDrafts } from '../../store/reports/reportDraftStore';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';

@@ -1,5 +1,5 @@
 import { addedMembersSchema } from '@intray/rules/rooms/schemas.js';
-import { addRoomMembers } from '../../store/roomStore';
+import { addRoomMembers } from '../../store/rooms/roomStore';
 import MemberListSheet from '../common/MemberListSheet';
 
 const AddRoomMembersSheet = ({ room, onClose }) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
-import { useInlinePhoto } from '../../hooks/useInlinePhoto';
+import { useInlinePhoto } from '../../hooks/rooms/useInlinePhoto';
 import { useUploadStatusStore } from '../../services/uploads';
 import ProgressBar from '../common/ProgressBar';
 import Touchable from '../common/Touchable';

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useDraft } from '../../hooks/useDraft';
 import { defineDraftKind } from '../../services/drafts/draftKinds';
-import { sendMessage } from '../../store/messageQueue';
+import { sendMessage } from '../../store/rooms/messageQueue';
 import MentionComposer from '../comments/MentionComposer';
 import IconButton from '../common/IconButton';
 import FileSourceSheet from '../files/FileSourceSheet';

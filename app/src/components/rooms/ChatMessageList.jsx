@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useScrollPinning } from '../../hooks/useScrollPinning';
+import { useScrollPinning } from '../../hooks/rooms/useScrollPinning';
 import { useIsOnline } from '../../store/connectionStore';
 import AppButton from '../common/AppButton';
 import IconButton from '../common/IconButton';

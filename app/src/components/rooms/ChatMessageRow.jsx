@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { retryQueuedEntry } from '../../services/sendQueue';
 import { useDirectory } from '../../store/directoryStore';
-import { discardQueuedMessage } from '../../store/messageQueue';
+import { discardQueuedMessage } from '../../store/rooms/messageQueue';
 import { useCurrentMember } from '../../store/sessionStore';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import { formatPlainDate } from '../../utils/format';

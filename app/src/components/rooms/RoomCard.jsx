@@ -3,7 +3,7 @@ import { createExcerpt } from '@intray/rules/text.js';
 import { View } from 'react-native';
 import { openScreen } from '../../services/navigation';
 import { useDirectory } from '../../store/directoryStore';
-import { useQueuedMessages } from '../../store/messageQueue';
+import { useQueuedMessages } from '../../store/rooms/messageQueue';
 import { useCurrentMember } from '../../store/sessionStore';
 import { formatListTime } from '../../utils/format';
 import AppText from '../common/AppText';

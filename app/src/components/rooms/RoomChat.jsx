@@ -1,8 +1,8 @@
 import { useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useMarkRoomRead } from '../../hooks/useMarkRoomRead';
-import { useMessageHistory } from '../../hooks/useMessageHistory';
-import { useQueuedMessages } from '../../store/messageQueue';
+import { useMarkRoomRead } from '../../hooks/rooms/useMarkRoomRead';
+import { useMessageHistory } from '../../hooks/rooms/useMessageHistory';
+import { useQueuedMessages } from '../../store/rooms/messageQueue';
 import { getNewestSequence } from '../../utils/messageHistory';
 import EmptyNotice from '../common/EmptyNotice';
 import LoadPlaceholder from '../common/LoadPlaceholder';

@@ -7,9 +7,9 @@ import { searchResultStore } from '../../store/searchStore';
 import { formatListTime } from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import HighlightedText from '../common/HighlightedText';
 import IconTile from '../common/IconTile';
 import PagedList from '../common/PagedList';
-import HighlightedText from './HighlightedText';
 
 const SearchResults = ({ query, module, onClearModule }) => {
   const list = usePagedList(searchResultStore, { q: query, modules: module });

@@ -1,9 +1,9 @@
 import { formatCount } from '@intray/rules/text.js';
+import HeroScreen from '../../components/common/HeroScreen';
 import IconTile from '../../components/common/IconTile';
+import IdentityCard from '../../components/common/IdentityCard';
 import RowGroup from '../../components/common/RowGroup';
-import HeroScreen from '../../components/more/HeroScreen';
-import IdentityCard from '../../components/more/IdentityCard';
-import ScreenLinkRow from '../../components/more/ScreenLinkRow';
+import ScreenLinkRow from '../../components/common/ScreenLinkRow';
 import { useDirectory } from '../../store/directoryStore';
 import { useCompany } from '../../store/sessionStore';
 

@@ -1,8 +1,8 @@
 import { companyChangesSchema } from '@intray/rules/org/schemas.js';
 import { useState } from 'react';
-import FormScreen from '../../components/admin/FormScreen';
 import HolidaysField from '../../components/admin/HolidaysField';
 import Card from '../../components/common/Card';
+import FormScreen from '../../components/common/FormScreen';
 import ChoiceField from '../../components/fields/ChoiceField';
 import RecipientField from '../../components/fields/RecipientField';
 import SelectField from '../../components/fields/SelectField';

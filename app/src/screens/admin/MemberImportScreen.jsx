@@ -8,7 +8,7 @@ import AppButton from '../../components/common/AppButton';
 import FooterBar from '../../components/common/FooterBar';
 import Screen from '../../components/common/Screen';
 import { useMemberImport } from '../../hooks/useMemberImport';
-import { requestConfirmation } from '../../store/overlayStore';
+import { requestConfirmation } from '../../store/confirmationStore';
 
 const LEAVE_CONFIRMATION = {
   title: 'Leave the first passwords?',

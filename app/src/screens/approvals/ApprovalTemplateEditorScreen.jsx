@@ -18,7 +18,7 @@ import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showToast } from '../../services/toasts';
 import { deleteApprovalTemplate, saveApprovalTemplate } from '../../store/approvalTemplateStore';
-import { requestConfirmation } from '../../store/overlayStore';
+import { requestConfirmation } from '../../store/confirmationStore';
 
 const createEmptyTemplate = () => ({
   id: randomUUID(),

@@ -1,9 +1,9 @@
 import AppButton from '../../components/common/AppButton';
+import HeroScreen from '../../components/common/HeroScreen';
+import IdentityCard from '../../components/common/IdentityCard';
 import RowGroup from '../../components/common/RowGroup';
+import ScreenLinkRow from '../../components/common/ScreenLinkRow';
 import AppearanceRow from '../../components/more/AppearanceRow';
-import HeroScreen from '../../components/more/HeroScreen';
-import IdentityCard from '../../components/more/IdentityCard';
-import ScreenLinkRow from '../../components/more/ScreenLinkRow';
 import { signOut, useCompany, useCurrentMember } from '../../store/sessionStore';
 
 const MoreScreen = () => {

@@ -1,10 +1,10 @@
 import Card from '../../components/common/Card';
 import DetailRow from '../../components/common/DetailRow';
+import IdentityCard from '../../components/common/IdentityCard';
 import Loaded from '../../components/common/Loaded';
 import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
 import ScrollBody from '../../components/common/ScrollBody';
-import IdentityCard from '../../components/more/IdentityCard';
 import MemberActions from '../../components/org/MemberActions';
 import { useDirectorySource } from '../../hooks/useDirectorySource';
 import { useUnitOptions } from '../../hooks/useUnitOptions';

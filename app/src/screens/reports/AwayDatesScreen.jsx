@@ -12,8 +12,12 @@ import PeriodSheet from '../../components/reports/PeriodSheet';
 import { useAction } from '../../hooks/useAction';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
 import { usePagedList } from '../../hooks/usePagedList';
-import { addAwayPeriod, awayPeriodStore, deleteAwayPeriod } from '../../store/awayDateStore';
-import { requestConfirmation } from '../../store/overlayStore';
+import { requestConfirmation } from '../../store/confirmationStore';
+import {
+  addAwayPeriod,
+  awayPeriodStore,
+  deleteAwayPeriod,
+} from '../../store/reports/awayDateStore';
 import { formatPeriod } from '../../utils/reportFormat';
 
 const AwayDatesScreen = () => {

@@ -3,7 +3,7 @@ import LoadPlaceholder from '../../components/common/LoadPlaceholder';
 import Screen from '../../components/common/Screen';
 import ReportComposer from '../../components/reports/compose/ReportComposer';
 import { useMountEffect } from '../../hooks/useMountEffect';
-import { loadComposerStart } from '../../store/reportComposerStart';
+import { loadReportComposerState } from '../../store/reports/reportComposerState';
 
 /**
  * Opens the draft `id`, an edit of `editedReportId`, a copy of `copiedReportId`, or else a new
@@ -12,7 +12,7 @@ import { loadComposerStart } from '../../store/reportComposerStart';
 const ReportComposeScreen = ({ route: { params = {} } }) => {
   const [result, setResult] = useState({});
   function loadStart() {
-    loadComposerStart(params).then(
+    loadReportComposerState(params).then(
       (start) => setResult({ start }),
       (error) => setResult({ error }),
     );

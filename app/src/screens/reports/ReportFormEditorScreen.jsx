@@ -16,9 +16,9 @@ import { useAction } from '../../hooks/useAction';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showToast } from '../../services/toasts';
+import { requestConfirmation } from '../../store/confirmationStore';
 import { getDirectory } from '../../store/directoryStore';
-import { requestConfirmation } from '../../store/overlayStore';
-import { retireReportForm, saveReportForm } from '../../store/reportFormStore';
+import { retireReportForm, saveReportForm } from '../../store/reports/reportFormStore';
 import { getAccount } from '../../store/sessionStore';
 
 const DEFAULT_DUE_TIME = '18:00';

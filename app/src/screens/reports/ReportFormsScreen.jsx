@@ -10,7 +10,7 @@ import { REPORT_TYPES } from '../../constants/reportTypes';
 import { useCachedData } from '../../hooks/useCachedData';
 import { openScreen } from '../../services/navigation';
 import { useDirectory } from '../../store/directoryStore';
-import { reportFormStore } from '../../store/reportFormStore';
+import { reportFormStore } from '../../store/reports/reportFormStore';
 
 const openEditor = (reportForm) => openScreen('ReportFormEditor', { reportForm });
 

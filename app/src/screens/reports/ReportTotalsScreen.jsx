@@ -4,7 +4,7 @@ import Screen from '../../components/common/Screen';
 import TotalsExplorer from '../../components/reports/totals/TotalsExplorer';
 import { useCachedData } from '../../hooks/useCachedData';
 import { openScreen } from '../../services/navigation';
-import { reportFormStore } from '../../store/reportFormStore';
+import { reportFormStore } from '../../store/reports/reportFormStore';
 import { useCurrentMember } from '../../store/sessionStore';
 
 const hasNumberField = (form) => form.fields.some(({ type }) => type === 'number');

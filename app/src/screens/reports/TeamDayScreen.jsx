@@ -10,8 +10,8 @@ import TeamReportCard from '../../components/reports/team/TeamReportCard';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
 import { usePagedList } from '../../hooks/usePagedList';
 import { openScreen } from '../../services/navigation';
-import { markReportRead } from '../../store/reportReceiptStore';
-import { teamDayStore } from '../../store/reportTeamStore';
+import { markReportRead } from '../../store/reports/reportReceiptStore';
+import { teamDayStore } from '../../store/reports/reportTeamStore';
 
 // A report counts as read after a second wholly in view, or filling half of the list.
 const READ_VIEWABILITY = { viewAreaCoveragePercentThreshold: 50, minimumViewTime: SECOND_MS };

@@ -7,7 +7,7 @@ import Screen from '../../components/common/Screen';
 import Spinner from '../../components/common/Spinner';
 import MeetingControls from '../../components/meetings/MeetingControls';
 import ParticipantGrid from '../../components/meetings/ParticipantGrid';
-import { joinMeeting, leaveMeeting, useMeetingStore } from '../../store/meetingStore';
+import { joinMeeting, leaveMeeting, useMeetingStore } from '../../store/rooms/meetingStore';
 import { getErrorMessage } from '../../utils/errors';
 
 const MeetingScreen = ({ route, navigation }) => {

@@ -9,7 +9,7 @@ import TextField from '../../components/fields/TextField';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { openScreen } from '../../services/navigation';
-import { createRoom } from '../../store/roomStore';
+import { createRoom } from '../../store/rooms/roomStore';
 import { useCurrentMember } from '../../store/sessionStore';
 
 const RoomCreateScreen = () => {

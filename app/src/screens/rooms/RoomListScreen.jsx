@@ -5,7 +5,7 @@ import Screen from '../../components/common/Screen';
 import RoomCard from '../../components/rooms/RoomCard';
 import { usePagedList } from '../../hooks/usePagedList';
 import { openScreen } from '../../services/navigation';
-import { roomListStore } from '../../store/roomStore';
+import { roomListStore } from '../../store/rooms/roomStore';
 
 const CREATE_ACTION = { label: 'New room', icon: 'plus', onPress: () => openScreen('RoomCreate') };
 

@@ -10,11 +10,11 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import ScrollBody from '../../components/common/ScrollBody';
 import AddRoomMembersSheet from '../../components/rooms/AddRoomMembersSheet';
+import { useRoom } from '../../hooks/rooms/useRoom';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useRoom } from '../../hooks/useRoom';
 import { openScreen, openTabScreen } from '../../services/navigation';
 import { useDirectory } from '../../store/directoryStore';
-import { leaveRoom } from '../../store/roomStore';
+import { leaveRoom } from '../../store/rooms/roomStore';
 
 const RoomMembersScreen = ({ route }) => {
   const source = useRoom(route.params.roomId);

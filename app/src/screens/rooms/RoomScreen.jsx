@@ -6,12 +6,12 @@ import NoticeStrip from '../../components/common/NoticeStrip';
 import Screen from '../../components/common/Screen';
 import ChatMessageRow from '../../components/rooms/ChatMessageRow';
 import RoomChat from '../../components/rooms/RoomChat';
+import { useRoom } from '../../hooks/rooms/useRoom';
 import { useAction } from '../../hooks/useAction';
-import { useRoom } from '../../hooks/useRoom';
 import { openScreen } from '../../services/navigation';
 import { assertOnline } from '../../store/connectionStore';
 import { useDirectory } from '../../store/directoryStore';
-import { useQueuedMessages } from '../../store/messageQueue';
+import { useQueuedMessages } from '../../store/rooms/messageQueue';
 
 const RoomScreen = ({ route, navigation }) => {
   const { id: roomId, messageId } = route.params;

@@ -2,15 +2,12 @@ import { adminStack } from './adminStack';
 import { approvalsStack } from './approvalsStack';
 import { archiveStack } from './archiveStack';
 import { homeStack } from './homeStack';
-import { incomingMailStack } from './incomingMailStack';
-import { mailboxStack } from './mailboxStack';
-import { mailSendingStack } from './mailSendingStack';
+import { mailStack } from './mailStack';
 import { moreStack } from './moreStack';
 import { notesStack } from './notesStack';
 import { orgStack } from './orgStack';
 import { projectsStack } from './projectsStack';
 import { reportsStack } from './reportsStack';
-import { reportTeamStack } from './reportTeamStack';
 import { roomsStack } from './roomsStack';
 
 // A feature's `tabScreens` keep the tab bar. Its `screens` open on one shared stack above them,
@@ -20,15 +17,12 @@ const STACKS = [
   approvalsStack,
   archiveStack,
   homeStack,
-  incomingMailStack,
-  mailboxStack,
-  mailSendingStack,
+  mailStack,
   moreStack,
   notesStack,
   orgStack,
   projectsStack,
   reportsStack,
-  reportTeamStack,
   roomsStack,
 ];
 

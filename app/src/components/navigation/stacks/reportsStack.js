@@ -1,8 +1,21 @@
+import AwayDatesScreen from '../../../screens/reports/AwayDatesScreen';
 import ReportComposeScreen from '../../../screens/reports/ReportComposeScreen';
-import ReportIndexScreen from '../../../screens/reports/ReportIndexScreen';
+import ReportFormEditorScreen from '../../../screens/reports/ReportFormEditorScreen';
+import ReportFormsScreen from '../../../screens/reports/ReportFormsScreen';
+import ReportListScreen from '../../../screens/reports/ReportListScreen';
 import ReportScreen from '../../../screens/reports/ReportScreen';
+import ReportTotalsScreen from '../../../screens/reports/ReportTotalsScreen';
+import TeamDayScreen from '../../../screens/reports/TeamDayScreen';
 
 export const reportsStack = {
-  tabScreens: { Reports: ReportIndexScreen },
-  screens: { Report: ReportScreen, ReportCompose: ReportComposeScreen },
+  tabScreens: { Reports: ReportListScreen },
+  screens: {
+    Report: ReportScreen,
+    ReportCompose: ReportComposeScreen,
+    TeamDay: TeamDayScreen,
+    ReportTotals: ReportTotalsScreen,
+    ReportForms: ReportFormsScreen,
+    ReportFormEditor: ReportFormEditorScreen,
+    AwayDates: AwayDatesScreen,
+  },
 };

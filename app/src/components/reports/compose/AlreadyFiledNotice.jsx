@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useCachedData } from '../../../hooks/useCachedData';
-import { reportOverviewStore } from '../../../store/reportTeamStore';
+import { reportOverviewStore } from '../../../store/reports/reportTeamStore';
 import NoticeStrip from '../../common/NoticeStrip';
 
 /** Says, before anything is typed, that today's duty is already filed. */

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useCachedData } from '../../../hooks/useCachedData';
-import { recentAddressStore } from '../../../store/mailStore';
+import { recentAddressStore } from '../../../store/mail/mailStore';
 import { useCompany } from '../../../store/sessionStore';
 import AppText from '../../common/AppText';
 import RecipientField from '../../fields/RecipientField';
 import SwitchField from '../../fields/SwitchField';
-import MailOptionsField from '../../mailOptions/MailOptionsField';
+import MailOptionsField from '../../mail/options/MailOptionsField';
 
 const OutsideCopyFields = ({ form }) => {
   const { control } = form;

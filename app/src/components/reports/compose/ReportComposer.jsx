@@ -1,8 +1,8 @@
 import { REPORT_TYPE_NAMES } from '@intray/rules/reports/layout.js';
 import { useWatch } from 'react-hook-form';
+import { useReportComposer } from '../../../hooks/reports/useReportComposer';
 import { useMountEffect } from '../../../hooks/useMountEffect';
-import { useReportComposer } from '../../../hooks/useReportComposer';
-import { discardReportDraft } from '../../../store/reportDraftStore';
+import { discardReportDraft } from '../../../store/reports/reportDraftStore';
 import { useCurrentMember } from '../../../store/sessionStore';
 import AppButton from '../../common/AppButton';
 import Card from '../../common/Card';

@@ -1,7 +1,7 @@
 import { isEditable } from '@intray/rules/mail/states.js';
 import { openScreen } from '../../../services/navigation';
 import NoticeStrip from '../../common/NoticeStrip';
-import MailStatusCard from '../../mailStatus/MailStatusCard';
+import MailStatusCard from '../../mail/status/MailStatusCard';
 
 /** The state of each outside copy. The server sends them to the author only. */
 const OutsideCopies = ({ report }) =>

@@ -1,7 +1,7 @@
 import { addedReadersSchema } from '@intray/rules/reports/schemas.js';
 import { useState } from 'react';
 import { useAppForm } from '../../../hooks/useAppForm';
-import { addReportRecipients } from '../../../store/reportStore';
+import { addReportRecipients } from '../../../store/reports/reportStore';
 import { useCurrentMember } from '../../../store/sessionStore';
 import { formatInstant } from '../../../utils/format';
 import AppButton from '../../common/AppButton';
@@ -10,7 +10,7 @@ import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
 import RowGroup from '../../common/RowGroup';
 import RecipientField from '../../fields/RecipientField';
-import PersonRow from '../PersonRow';
+import ProfileLinkRow from '../../org/ProfileLinkRow';
 
 const ReaderList = ({ report }) => {
   const { authorId, readers, externalEmails } = report;
@@ -19,9 +19,12 @@ const ReaderList = ({ report }) => {
   return (
     <>
       <RowGroup>
-        <PersonRow memberId={authorId} subtitle={`Filed: ${formatInstant(report.createdAt)}`} />
+        <ProfileLinkRow
+          memberId={authorId}
+          subtitle={`Filed: ${formatInstant(report.createdAt)}`}
+        />
         {readers.map((reader) => (
-          <PersonRow
+          <ProfileLinkRow
             key={reader.memberId}
             memberId={reader.memberId}
             subtitle={describeReceipt(reader)}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { openScreen } from '../../../services/navigation';
-import { requestConfirmation } from '../../../store/overlayStore';
-import { useReportDrafts } from '../../../store/reportDraftStore';
-import { printReport, shareReportPdf } from '../../../store/reportPrinting';
-import { setReportNeedsAnswer, withdrawReport } from '../../../store/reportStore';
+import { printReport, shareReportPdf } from '../../../services/reportPrinting';
+import { requestConfirmation } from '../../../store/confirmationStore';
+import { useReportDrafts } from '../../../store/reports/reportDraftStore';
+import { setReportNeedsAnswer, withdrawReport } from '../../../store/reports/reportStore';
 import { useCurrentMember } from '../../../store/sessionStore';
 import FileInArchiveSheet from '../../archive/FileInArchiveSheet';
 import MenuButton from '../../common/MenuButton';

@@ -1,7 +1,7 @@
 import { useDirectory } from '../../../store/directoryStore';
 import { useCurrentMember } from '../../../store/sessionStore';
 import NoticeStrip from '../../common/NoticeStrip';
-import ConfirmButton from '../ConfirmButton';
+import ConfirmReportButton from '../ConfirmReportButton';
 
 /** What a reader is asked to do. The author sees nothing here. */
 const ReportResponse = ({ report }) => {
@@ -19,7 +19,7 @@ const ReportResponse = ({ report }) => {
           message="It stays on top of your list until a reader comments."
         />
       ) : null}
-      <ConfirmButton report={report} isConfirmed={Boolean(receipt.confirmedAt)} />
+      <ConfirmReportButton report={report} isConfirmed={Boolean(receipt.confirmedAt)} />
     </>
   );
 };

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { markReportRead } from '../../../store/reportReceiptStore';
-import { commentOnReport } from '../../../store/reportStore';
+import { markReportRead } from '../../../store/reports/reportReceiptStore';
+import { commentOnReport } from '../../../store/reports/reportStore';
 import CommentComposer from '../../comments/CommentComposer';
 import CommentList from '../../comments/CommentList';
 import Card from '../../common/Card';

@@ -1,5 +1,5 @@
 import { useCachedData } from '../../../hooks/useCachedData';
-import { reportDetailStore } from '../../../store/reportStore';
+import { reportDetailStore } from '../../../store/reports/reportStore';
 import Loaded from '../../common/Loaded';
 import Screen from '../../common/Screen';
 import ReportMenus from './ReportMenus';

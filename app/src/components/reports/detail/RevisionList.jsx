@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCachedData } from '../../../hooks/useCachedData';
-import { reportRevisionStore } from '../../../store/reportStore';
+import { reportRevisionStore } from '../../../store/reports/reportStore';
 import { formatInstant, formatPlainDate } from '../../../utils/format';
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';

@@ -4,7 +4,7 @@ import { REPORT_TYPES } from '../../../constants/reportTypes';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { openScreen } from '../../../services/navigation';
 import { useIsOnline } from '../../../store/connectionStore';
-import { reportDraftListStore, useReportDrafts } from '../../../store/reportDraftStore';
+import { reportDraftListStore, useReportDrafts } from '../../../store/reports/reportDraftStore';
 import { formatInstant } from '../../../utils/format';
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';

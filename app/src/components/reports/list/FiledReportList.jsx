@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { usePagedList } from '../../../hooks/usePagedList';
-import { reportListStore } from '../../../store/reportStore';
+import { reportListStore } from '../../../store/reports/reportStore';
 import { formatRelativeDate } from '../../../utils/reportFormat';
 import AppText from '../../common/AppText';
 import PagedList from '../../common/PagedList';

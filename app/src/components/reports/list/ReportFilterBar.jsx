@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useCachedData } from '../../../hooks/useCachedData';
 import { useDirectory } from '../../../store/directoryStore';
-import { reportFormStore } from '../../../store/reportFormStore';
+import { reportFormStore } from '../../../store/reports/reportFormStore';
 import { formatPeriod } from '../../../utils/reportFormat';
 import RemovablePill from '../../common/RemovablePill';
 import SearchField from '../../common/SearchField';

@@ -3,7 +3,7 @@ import { openScreen } from '../../../services/navigation';
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';
 import IconTile from '../../common/IconTile';
-import UnsentDrafts from '../../home/UnsentDrafts';
+import UnsentDrafts from '../../common/UnsentDrafts';
 import { describeProgress } from '../team/filingStatuses';
 
 const ReportShortcuts = ({ teamCounts }) => (

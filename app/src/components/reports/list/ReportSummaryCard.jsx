@@ -1,7 +1,7 @@
 import { useCurrentMember } from '../../../store/sessionStore';
 import AppText from '../../common/AppText';
 import Card from '../../common/Card';
-import ReportCardHead from '../ReportCardHead';
+import ReportCardHeader from '../ReportCardHeader';
 import ReportFigures from '../ReportFigures';
 import ReportPills from '../ReportPills';
 
@@ -15,7 +15,7 @@ const ReportSummaryCard = ({ report, isOpen, onPress }) => {
       onPress={onPress}
       className={`border-2 ${isOpen ? 'border-action dark:border-action-dark' : 'border-card dark:border-card-dark'}`}
     >
-      <ReportCardHead report={report} />
+      <ReportCardHeader report={report} />
       <ReportFigures figures={report.figures} />
       {report.excerpt ? <AppText numberOfLines={2}>{report.excerpt}</AppText> : null}
       <ReportPills report={report} leadingPills={[receiptPill]} />

@@ -2,7 +2,7 @@ import { formatCount } from '@intray/rules/text.js';
 import { View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { showToast } from '../../../services/toasts';
-import { remindMissingMembers } from '../../../store/reportTeamStore';
+import { remindMissingMembers } from '../../../store/reports/reportTeamStore';
 import { formatInstant } from '../../../utils/format';
 import AppButton from '../../common/AppButton';
 import CountCard from '../../common/CountCard';

@@ -1,5 +1,5 @@
+import ProfileLinkRow from '../../org/ProfileLinkRow';
 import CollapsedRowGroup from '../CollapsedRowGroup';
-import PersonRow from '../PersonRow';
 
 const TeamMemberGroup = ({ members, describeMember, ...groupProps }) =>
   members.length > 0 ? (
@@ -7,7 +7,7 @@ const TeamMemberGroup = ({ members, describeMember, ...groupProps }) =>
       items={members}
       collapsedCount={5}
       renderItem={(member) => (
-        <PersonRow
+        <ProfileLinkRow
           key={member.memberId}
           memberId={member.memberId}
           subtitle={describeMember?.(member)}

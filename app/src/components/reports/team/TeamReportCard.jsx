@@ -3,8 +3,8 @@ import { openScreen } from '../../../services/navigation';
 import { useDirectory } from '../../../store/directoryStore';
 import AppButton from '../../common/AppButton';
 import Card from '../../common/Card';
-import ConfirmButton from '../ConfirmButton';
-import ReportCardHead from '../ReportCardHead';
+import ConfirmReportButton from '../ConfirmReportButton';
+import ReportCardHeader from '../ReportCardHeader';
 import ReportContent from '../ReportContent';
 import ReportPills from '../ReportPills';
 import { FILING_STATUSES } from './filingStatuses';
@@ -14,7 +14,7 @@ const TeamReportCard = ({ report, isLate }) => {
   const openLabel = getOpenLabel(report);
   return (
     <Card className="mx-4 mb-3">
-      <ReportCardHead report={report} />
+      <ReportCardHeader report={report} />
       <ReportPills report={report} leadingPills={[isLate && FILING_STATUSES.late]} />
       <ReportContent report={report} />
       <View className="flex-row gap-3">
@@ -25,7 +25,7 @@ const TeamReportCard = ({ report, isLate }) => {
           onPress={() => openScreen('Report', { id: report.id })}
           className="min-w-24"
         />
-        <ConfirmButton
+        <ConfirmReportButton
           report={report}
           isConfirmed={Boolean(report.confirmedAt)}
           aria-label={`Confirm: report of ${author.name}`}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useCachedData } from '../../../hooks/useCachedData';
 import { useCompanyDate } from '../../../hooks/useCompanyDate';
-import { reportTotalsStore } from '../../../store/reportTeamStore';
+import { reportTotalsStore } from '../../../store/reports/reportTeamStore';
 import Chip from '../../common/Chip';
 import Loaded from '../../common/Loaded';
 import ScrollBody from '../../common/ScrollBody';

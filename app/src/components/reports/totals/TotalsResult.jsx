@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useDirectory } from '../../../store/directoryStore';
-import { shareReportExport } from '../../../store/reportStore';
+import { shareReportExport } from '../../../store/reports/reportStore';
 import { formatPlainDate } from '../../../utils/format';
 import AppButton from '../../common/AppButton';
 import Card from '../../common/Card';

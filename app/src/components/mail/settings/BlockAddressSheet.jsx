@@ -1,0 +1,32 @@
+import { blockedSenderSchema } from '@intray/rules/mail/schemas.js';
+import { useAppForm } from '../../../hooks/useAppForm';
+import { blockSender } from '../../../store/mail/mailboxSettingsStore';
+import FormSheet from '../../common/FormSheet';
+import TextField from '../../fields/TextField';
+
+const BlockAddressSheet = ({ onClose }) => {
+  const form = useAppForm(blockedSenderSchema, { address: '' });
+  return (
+    <FormSheet
+      title="Block a sender"
+      form={form}
+      submitLabel="Block"
+      onSubmit={({ address }) => blockSender(address)}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="address"
+        label="Mail address"
+        hint="Mail from colleagues is never blocked"
+        icon="email-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+    </FormSheet>
+  );
+};
+
+export default BlockAddressSheet;

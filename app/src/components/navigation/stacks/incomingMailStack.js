@@ -1,3 +1,0 @@
-import SharedAddressesScreen from '../../../screens/incomingMail/SharedAddressesScreen';
-
-export const incomingMailStack = { screens: { SharedAddresses: SharedAddressesScreen } };

@@ -1,0 +1,9 @@
+import { findListedRoom, roomStore } from '../../store/rooms/roomStore';
+import { useCachedData } from '../useCachedData';
+
+/** Like `useCachedData` for one room. Until that loads, as when offline, the list's copy is used. */
+export function useRoom(roomId) {
+  const source = useCachedData(roomStore, { id: roomId });
+  const isGone = source.error?.status === 404;
+  return { ...source, data: isGone ? undefined : (source.data ?? findListedRoom(roomId)) };
+}

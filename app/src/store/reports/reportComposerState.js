@@ -1,0 +1,75 @@
+import { getZonedDate } from '@intray/rules/dates.js';
+import { randomUUID } from 'expo-crypto';
+import { AppError } from '../../utils/errors';
+import {
+  createBlankValues,
+  createCopyValues,
+  createEditValues,
+  fromServerDraft,
+  toFormSnapshot,
+} from '../../utils/reportComposerValues';
+import { getDirectory } from '../directoryStore';
+import { getAccount } from '../sessionStore';
+import { reportDrafts } from './reportDraftStore';
+import { reportFormStore } from './reportFormStore';
+import { lastReportIdStore, reportDetailStore } from './reportStore';
+import { reportOverviewStore } from './reportTeamStore';
+
+/** Resolves to the `{id, values, version}` that the composer opens with for its route `params`. */
+export async function loadReportComposerState(params) {
+  if (params.id) return loadDraft(params.id);
+  const reportDate = params.reportDate ?? getZonedDate(new Date(), getAccount().company.timeZone);
+  return { id: randomUUID(), values: await loadNewValues({ ...params, reportDate }) };
+}
+
+/** Resolves to the id of the member's newest report of this type and form, if there is one. */
+export async function findLastReportId({ type, form }) {
+  const kind = { type, formId: form?.id };
+  await lastReportIdStore.refresh(kind);
+  return lastReportIdStore.loadData(kind);
+}
+
+async function loadDraft(id) {
+  const localDraft = reportDrafts.getDraft(id);
+  if (localDraft && !localDraft.isSynced) return localDraft;
+  const serverDraft = await reportDrafts.fetchServerCopy(id).catch((error) => {
+    if (!localDraft) throw error;
+  });
+  if (reportDrafts.getDraft(id)) return localDraft;
+  if (!serverDraft) throw new AppError({ status: 404, message: 'This draft is gone' });
+  return { id, version: serverDraft.version, values: fromServerDraft(serverDraft) };
+}
+
+async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...params }) {
+  if (editedReportId) return createEditValues(await reportDetailStore.loadData(editedReportId));
+  if (!copiedReportId) return loadDefaultValues({ ...params, reportDate });
+  const report = await reportDetailStore.loadData(copiedReportId);
+  const internalRecipientIds = report.internalRecipientIds.filter(
+    (id) => getDirectory().getMember(id).active,
+  );
+  const form = await loadForm(report.formId);
+  return createCopyValues(report, { form: toFormSnapshot(form), reportDate, internalRecipientIds });
+}
+
+async function loadDefaultValues({ type = 'daily', formId, reportDate }) {
+  const overview = type === 'daily' ? await loadOverview() : undefined;
+  const openDuty = overview?.duties.find((duty) => !duty.reportId);
+  const form = await loadForm(formId ?? openDuty?.formId ?? overview?.usualFormId);
+  return createBlankValues({
+    type: form?.type ?? type,
+    form: form?.isRetired ? null : toFormSnapshot(form),
+    reportDate,
+    internalRecipientIds: overview?.usualReaderIds ?? [],
+  });
+}
+
+async function loadForm(formId) {
+  const findForm = () => reportFormStore.getData()?.find(({ id }) => id === formId);
+  if (formId && !findForm()) await reportFormStore.refresh();
+  return findForm();
+}
+
+async function loadOverview() {
+  if (!reportOverviewStore.getData()) await reportOverviewStore.refresh();
+  return reportOverviewStore.getData();
+}

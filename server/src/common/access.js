@@ -23,8 +23,8 @@ export async function assertCanRead(context, member, scopeId) {
  * Makes `memberIds` readers of `scopeId`, a claimed record id, and returns the ids of the new ones.
  * `canReadLocked` lets them read secure content without unlocking it. Search follows.
  */
-export async function addReaders(tx, scopeId, memberIds, { canReadLocked = false } = {}) {
-  const addedReaders = await tx.db.queryRows(sql`
+export const addReaders = (tx, scopeId, memberIds, { canReadLocked = false } = {}) =>
+  tx.db.queryValues(sql`
     WITH added AS (
       INSERT INTO scope_readers (company_id, scope_id, member_id, is_group_scope, can_read_locked)
       SELECT r.company_id, r.id, member_id, r.kind = ANY (${GROUP_SCOPE_KINDS}), ${canReadLocked}
@@ -37,8 +37,6 @@ export async function addReaders(tx, scopeId, memberIds, { canReadLocked = false
       WHERE scope_id = ${scopeId} AND EXISTS (SELECT FROM added WHERE NOT is_group_scope)
     )
     SELECT member_id FROM added`);
-  return addedReaders.map((reader) => reader.memberId);
-}
 
 export const setCanReadLocked = (tx, scopeId, memberIds, canReadLocked) =>
   tx.db.execute(sql`
@@ -57,8 +55,6 @@ export const listReaders = (context, scopeId) =>
     SELECT m.id, m.name, m.active FROM scope_readers r JOIN members m ON m.id = r.member_id
     WHERE r.scope_id = ${scopeId} ORDER BY m.name, m.id`);
 
-export async function listReaderIds(context, scopeId) {
-  const readers = await context.db.queryRows(sql`
+export const listReaderIds = (context, scopeId) =>
+  context.db.queryValues(sql`
     SELECT member_id FROM scope_readers WHERE scope_id = ${scopeId}`);
-  return readers.map((reader) => reader.memberId);
-}

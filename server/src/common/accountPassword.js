@@ -9,7 +9,7 @@ export const getAccountLockoutKey = (memberId) => `account:${memberId}`;
  * Throws a 403 for `fieldPath` if it is wrong. Call it outside any transaction.
  */
 export async function assertAccountPassword(context, member, password, fieldPath) {
-  const { passwordHash } = await context.db.queryRow(sql`
+  const passwordHash = await context.db.queryValue(sql`
     SELECT password_hash FROM members WHERE id = ${member.id}`);
   const key = getAccountLockoutKey(member.id);
   if (!(await verifyWithLockout(context, { key, passwordHash, password }))) {

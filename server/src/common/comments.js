@@ -52,8 +52,8 @@ export const listComments = (context, scopeId) =>
     SELECT ${COMMENT_COLUMNS} FROM comments WHERE scope_id = ${scopeId} ORDER BY sequence`);
 
 async function assertBelowCommentLimit(tx, scopeId) {
-  const { commentCount } = await tx.db.queryRow(sql`
-    SELECT count(*) AS comment_count FROM comments WHERE scope_id = ${scopeId}`);
+  const commentCount = await tx.db.queryValue(sql`
+    SELECT count(*) FROM comments WHERE scope_id = ${scopeId}`);
   if (commentCount < MAX_COMMENTS_PER_ITEM) return;
   const limit = formatCount(MAX_COMMENTS_PER_ITEM, 'comment');
   throw createConflictError(`This already has ${limit}. Continue in a chat room.`);

@@ -13,23 +13,23 @@ export async function notifyMembers(tx, recipientIds, { module, sourceId, text, 
   if (recipientIds.length === 0) return;
   const id = randomUUID();
   const linkJson = JSON.stringify(link ?? { type: module, id: sourceId });
-  const rows = await tx.db.queryRows(sql`
+  const memberIds = await tx.db.queryValues(sql`
     INSERT INTO notifications (id, recipient_id, module, source_id, link, text, created_at)
     SELECT ${id}, m.id, ${module}, ${sourceId}, ${linkJson},
       ${createExcerpt(text, MAX_TEXT_LENGTH)}, ${tx.clock.now()}
     FROM members m
     WHERE m.id = ANY (${recipientIds}) AND m.active AND ${module} <> ALL (m.muted_modules)
     RETURNING recipient_id`);
-  publishToRecipients(tx, rows, 'notification.new', { id });
+  publishToMembers(tx, memberIds, 'notification.new', { id });
 }
 
 /** Deletes the notifications about `sourceId`, for `recipientIds` or else for everyone. */
 export async function deleteNotifications(tx, sourceId, recipientIds) {
-  const rows = await tx.db.queryRows(sql`
+  const memberIds = await tx.db.queryValues(sql`
     DELETE FROM notifications WHERE source_id = ${sourceId}
       ${recipientIds ? sql`AND recipient_id = ANY (${recipientIds})` : empty}
     RETURNING recipient_id`);
-  publishToRecipients(tx, rows, 'notification.changed');
+  publishToMembers(tx, memberIds, 'notification.changed');
 }
 
 /** Marks the notifications of `member` as read: those with `ids` or `sourceIds`, or else all. */
@@ -39,9 +39,4 @@ export async function markNotificationsRead(tx, member, { ids, sourceIds } = {})
       ${ids ? sql`AND id = ANY (${ids})` : empty}
       ${sourceIds ? sql`AND source_id = ANY (${sourceIds})` : empty}`);
   if (changedCount > 0) publishToMembers(tx, [member.id], 'notification.changed');
-}
-
-function publishToRecipients(tx, rows, type, data) {
-  const recipientIds = rows.map((row) => row.recipientId);
-  publishToMembers(tx, recipientIds, type, data);
 }

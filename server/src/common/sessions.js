@@ -43,11 +43,11 @@ export async function authenticateToken(context, token = '') {
 
 /** Returns the subset of `tokenHashes` that is still valid, without resetting idle timeouts. */
 export async function filterValidTokenHashes(context, tokenHashes) {
-  const sessions = await context.db.queryRows(sql`
+  const validHashes = await context.db.queryValues(sql`
     SELECT s.token_hash FROM sessions s JOIN members m ON m.id = s.member_id
     WHERE s.token_hash = ANY (${tokenHashes}) AND s.last_used_at > ${getIdleCutoff(context)}
       AND m.active`);
-  return new Set(sessions.map((session) => session.tokenHash));
+  return new Set(validHashes);
 }
 
 export async function endSession(tx, member) {

@@ -16,9 +16,15 @@ export function createQueryRunner(connection) {
     return { rows: result.rows.map(statement.toRowObject), rowCount: result.rowCount };
   }
 
+  const queryValues = async (query, options) =>
+    (await runQuery(query, options)).rows.map((row) => Object.values(row)[0]);
+
   return {
     queryRows: async (query, options) => (await runQuery(query, options)).rows,
     queryRow: async (query, options) => (await runQuery(query, options)).rows[0],
+    /** For a query of one column. Resolves to its value in each row. */
+    queryValues,
+    queryValue: async (query, options) => (await queryValues(query, options))[0],
     /** Resolves to the number of affected rows. */
     execute: async (query, options) => (await runQuery(query, options)).rowCount,
   };

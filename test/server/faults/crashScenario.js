@@ -94,14 +94,10 @@ export const expireLeases = ({ context }) =>
   context.db.execute(sql`
     UPDATE mail_deliveries SET next_attempt_at = ${context.clock.now()} WHERE state = 'waiting'`);
 
-async function listLeasedMailIds({ context }) {
-  const deliveries = await context.db.queryRows(sql`
+const listLeasedMailIds = ({ context }) =>
+  context.db.queryValues(sql`
     SELECT mail_id FROM mail_deliveries WHERE state = 'waiting' AND attempt_count > 0`);
-  return deliveries.map((delivery) => delivery.mailId);
-}
 
-async function countHandedOver({ context }) {
-  const { count } = await context.db.queryRow(sql`
+const countHandedOver = ({ context }) =>
+  context.db.queryValue(sql`
     SELECT count(*) FROM mail_deliveries WHERE state = 'handedOver'`);
-  return count;
-}

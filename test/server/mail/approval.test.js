@@ -22,11 +22,9 @@ async function createAwaitingFixture(getFields = () => ({})) {
 const getScheduledFields = ({ getTimeAfter }) => ({ scheduledAt: getTimeAfter(HOUR_MS) });
 const getSecureFields = ({ password }) => ({ secure: true, password });
 
-const listAuditTexts = async ({ id }) => {
-  const entries = await server.context.db.queryRows(sql`
+const listAuditTexts = ({ id }) =>
+  server.context.db.queryValues(sql`
     SELECT text FROM audit_entries WHERE subject_id = ${id} ORDER BY sequence`);
-  return entries.map((entry) => entry.text);
-};
 
 test('the approver is notified, and the mail counts on their Home', async () => {
   const { approver, mail } = await createAwaitingFixture();

@@ -21,13 +21,11 @@ export const passwordCodeMailJob = {
   name: 'passwordCodeMail',
   isSlow: true,
   run: sendCodeMail,
-  async findDueIds(context) {
-    const requests = await context.db.queryRows(sql`
+  findDueIds: (context) =>
+    context.db.queryValues(sql`
       SELECT member_id FROM password_codes
       WHERE mail_state = 'queued' AND next_attempt_at <= ${context.clock.now()}
-      ORDER BY next_attempt_at LIMIT ${MAX_CODE_MAILS_PER_SWEEP}`);
-    return requests.map(({ memberId }) => memberId);
-  },
+      ORDER BY next_attempt_at LIMIT ${MAX_CODE_MAILS_PER_SWEEP}`),
 };
 
 // Each attempt makes a new code, because the previous one was never stored.

@@ -5,10 +5,9 @@ import { passwordCodeMailJob } from './passwordCodeMailJob.js';
 
 /** Queues a code for those of `memberIds` who have no password yet. */
 export async function inviteMembers(tx, memberIds) {
-  const invitees = await tx.db.queryRows(sql`
+  const inviteeIds = await tx.db.queryValues(sql`
     SELECT id FROM members
     WHERE id = ANY (${memberIds}) AND password_hash IS NULL AND recovery_email IS NOT NULL`);
-  const inviteeIds = invitees.map(({ id }) => id);
   await queuePasswordCodes(tx, inviteeIds);
 }
 

@@ -57,9 +57,8 @@ async function startRound(tx, author, draft, input) {
 }
 
 async function getApproverIds(tx, author, definition, chosenIds) {
-  const { activeIds } = await tx.db.queryRow(sql`
-    SELECT ARRAY(SELECT id FROM members WHERE id = ANY (${definition.defaultLine}) AND active)
-      AS active_ids`);
+  const activeIds = await tx.db.queryValues(sql`
+    SELECT id FROM members WHERE id = ANY (${definition.defaultLine}) AND active`);
   const approverIds = resolveLine(definition, chosenIds, (id) => activeIds.includes(id));
   if (chosenIds && !isDeepStrictEqual(chosenIds, approverIds)) {
     throw createFieldError('line', 'The approval line of this template cannot be changed');

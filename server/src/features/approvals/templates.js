@@ -60,8 +60,8 @@ export async function deleteTemplate(tx, admin, id) {
 }
 
 async function assertBelowTemplateLimit(tx, companyId) {
-  const { templateCount } = await tx.db.queryRow(sql`
-    SELECT count(*) AS template_count FROM approval_templates WHERE company_id = ${companyId}`);
+  const templateCount = await tx.db.queryValue(sql`
+    SELECT count(*) FROM approval_templates WHERE company_id = ${companyId}`);
   if (templateCount >= MAX_TEMPLATE_COUNT) {
     throw createInvalidError(`A company can have at most ${MAX_TEMPLATE_COUNT} templates`);
   }

@@ -9,12 +9,11 @@ import { getTimeBefore } from '../../lib/time.js';
  */
 export async function claimReceipts(tx, memberIds, fingerprint) {
   if (!fingerprint) return memberIds;
-  const receipts = await tx.db.queryRows(sql`
+  return tx.db.queryValues(sql`
     INSERT INTO incoming_mail_receipts (fingerprint, member_id, received_at)
     SELECT ${fingerprint}, member_id, ${tx.clock.now()}
     FROM unnest(${memberIds}::uuid[]) AS member_id ORDER BY member_id
     ON CONFLICT DO NOTHING RETURNING member_id`);
-  return receipts.map((receipt) => receipt.memberId);
 }
 
 export const receiptCleanupJob = definePeriodicJob('incomingMailReceiptCleanup', (context) =>

@@ -22,11 +22,9 @@ export const noteDeliveryJob = {
       if (note) await deliverNote(tx, note, await getMember(tx, note.senderId));
     }),
 
-  async findDueIds(context) {
-    const notes = await context.db.queryRows(sql`
-      SELECT n.id FROM notes n WHERE ${buildDueCondition(context)}`);
-    return notes.map((note) => note.id);
-  },
+  findDueIds: (context) =>
+    context.db.queryValues(sql`
+      SELECT n.id FROM notes n WHERE ${buildDueCondition(context)}`),
 };
 
 /** Puts a new or locked `note` into its recipients' inboxes. */

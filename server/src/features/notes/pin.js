@@ -34,11 +34,8 @@ export async function assertCorrectPin(context, member, pin) {
   }
 }
 
-async function findPinHash(context, member) {
-  const row = await context.db.queryRow(sql`
-    SELECT pin_hash FROM note_pins WHERE member_id = ${member.id}`);
-  return row?.pinHash;
-}
+const findPinHash = (context, member) =>
+  context.db.queryValue(sql`SELECT pin_hash FROM note_pins WHERE member_id = ${member.id}`);
 
 const getLockoutKey = (member) => `notePin:${member.id}`;
 

@@ -54,9 +54,7 @@ async function insertMembers(tx, actor, room, memberIds) {
 }
 
 // A deactivated member cannot leave, so counting them would fill a room for good.
-async function countActiveMembers(tx, roomId) {
-  const { memberCount } = await tx.db.queryRow(sql`
-    SELECT count(*) AS member_count FROM scope_readers r JOIN members m ON m.id = r.member_id
+const countActiveMembers = (tx, roomId) =>
+  tx.db.queryValue(sql`
+    SELECT count(*) FROM scope_readers r JOIN members m ON m.id = r.member_id
     WHERE r.scope_id = ${roomId} AND m.active`);
-  return memberCount;
-}

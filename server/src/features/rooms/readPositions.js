@@ -32,18 +32,16 @@ export const advanceSenderPosition = (tx, room, senderId) =>
 export async function markRoomRead(tx, member, roomId, sequence = Infinity) {
   const room = await lockReadableRoom(tx, member, roomId);
   const readSequence = Math.min(sequence, room.lastSequence);
-  const mentions = await listUnreadMentions(tx, member, roomId, readSequence);
-  await markNotificationsRead(tx, member, {
-    sourceIds: [roomId, ...mentions.map(({ id }) => id)],
-  });
+  const messageIds = await listUnreadMentionIds(tx, member, roomId, readSequence);
+  await markNotificationsRead(tx, member, { sourceIds: [roomId, ...messageIds] });
   const changedCount = await tx.db.execute(sql`
     UPDATE room_read_positions SET read_sequence = ${readSequence}
     WHERE room_id = ${roomId} AND member_id = ${member.id} AND read_sequence < ${readSequence}`);
   if (changedCount > 0) publishToMembers(tx, [member.id], 'room.changed', { id: roomId });
 }
 
-const listUnreadMentions = (context, member, roomId, maxSequence) =>
-  context.db.queryRows(sql`
+const listUnreadMentionIds = (context, member, roomId, maxSequence) =>
+  context.db.queryValues(sql`
     SELECT m.id FROM room_read_positions p
     JOIN chat_messages m ON m.room_id = p.room_id AND m.sequence > p.read_sequence
     WHERE p.room_id = ${roomId} AND p.member_id = ${member.id}

@@ -44,11 +44,9 @@ const listMembers = (context, company) =>
     FROM members m WHERE m.company_id = ${company.id}`);
 
 // The unique index folds case with PostgreSQL's lower(), which differs from toLowerCase().
-async function foldUserIds(context, records) {
+function foldUserIds(context, records) {
   const userIds = records.map(({ fields }) => fields.userId);
-  const { keys } = await context.db.queryRow(sql`
-    SELECT ARRAY(SELECT lower(unnest(${userIds}::text[]))) AS keys`);
-  return keys;
+  return context.db.queryValues(sql`SELECT lower(unnest(${userIds}::text[]))`);
 }
 
 const isChange = ({ before, after }) =>

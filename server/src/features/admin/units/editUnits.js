@@ -38,10 +38,9 @@ export const updateUnit = (context, admin, unitId, changes) =>
 export const deleteUnit = (context, admin, unitId) =>
   runOrgChange(context, admin, async (tx, company) => {
     const unit = await getUnit(tx, admin, unitId);
-    const { isInUse } = await tx.db.queryRow(sql`
+    const isInUse = await tx.db.queryValue(sql`
       SELECT EXISTS (SELECT FROM members WHERE unit_id = ${unitId} AND active)
-        OR EXISTS (SELECT FROM units WHERE company_id = ${company.id} AND parent_id = ${unitId})
-        AS is_in_use`);
+        OR EXISTS (SELECT FROM units WHERE company_id = ${company.id} AND parent_id = ${unitId})`);
     if (isInUse) {
       const message = `Move the members and units out of ${unit.name} first`;
       throw createConflictError(message, ORG_ERROR_CODES.unitNotEmpty);

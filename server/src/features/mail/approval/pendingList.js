@@ -11,8 +11,6 @@ export const listMailAwaitingApproval = (context, member, page) =>
     page,
   });
 
-export async function countMailAwaitingApproval(context, member) {
-  const { count } = await context.db.queryRow(sql`
+export const countMailAwaitingApproval = (context, member) =>
+  context.db.queryValue(sql`
     SELECT count(*) FROM mails WHERE approver_id = ${member.id} AND state = 'awaitingApproval'`);
-  return count;
-}

@@ -34,7 +34,7 @@ export async function getReview(context, member, mailId) {
 }
 
 async function findPreviousReview(context, member, mail) {
-  const { sealedReview } = await context.db.queryRow(sql`
+  const sealedReview = await context.db.queryValue(sql`
     SELECT sealed_review FROM mails WHERE id = ${mail.id}`);
   if (!sealedReview) return null;
   const { approverId, values, ...decision } = context.keys.unsealValue(sealedReview);

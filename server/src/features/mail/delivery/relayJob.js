@@ -21,12 +21,10 @@ export const relayJob = {
   name: 'mail.relay',
   isSlow: true,
   run: relayNextBatch,
-  async findDueIds(context) {
-    const deliveries = await context.db.queryRows(sql`
+  findDueIds: (context) =>
+    context.db.queryValues(sql`
       SELECT DISTINCT mail_id FROM mail_deliveries
-      WHERE state = 'waiting' AND next_attempt_at <= ${context.clock.now()}`);
-    return deliveries.map((delivery) => delivery.mailId);
-  },
+      WHERE state = 'waiting' AND next_attempt_at <= ${context.clock.now()}`),
 };
 
 async function relayNextBatch(context, mailId) {
@@ -81,8 +79,8 @@ async function sendAttempt(context, attempt) {
 }
 
 async function enqueueNextAttempt(tx, mailId) {
-  const { nextAttemptAt } = await tx.db.queryRow(sql`
-    SELECT min(next_attempt_at) FILTER (WHERE state = 'waiting') AS next_attempt_at
+  const nextAttemptAt = await tx.db.queryValue(sql`
+    SELECT min(next_attempt_at) FILTER (WHERE state = 'waiting')
     FROM mail_deliveries WHERE mail_id = ${mailId}`);
   if (nextAttemptAt) await enqueueJobs(tx, relayJob.name, [mailId], nextAttemptAt);
 }

@@ -30,9 +30,7 @@ export async function unblockSender(tx, member, blockId) {
 }
 
 /** Returns those of `memberIds` who have blocked `address`. */
-export async function filterBlockingMemberIds(context, memberIds, address) {
-  const blocks = await context.db.queryRows(sql`
+export const filterBlockingMemberIds = (context, memberIds, address) =>
+  context.db.queryValues(sql`
     SELECT member_id FROM mail_blocked_senders
     WHERE member_id = ANY (${memberIds}) AND address = ${address}`);
-  return blocks.map((block) => block.memberId);
-}

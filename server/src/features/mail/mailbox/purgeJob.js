@@ -9,12 +9,10 @@ const BATCH_SIZE = 200;
 export const purgeJob = {
   name: 'mail.purge',
   run: (context, mailId) => runTransaction(context, (tx) => purgeMail(tx, mailId)),
-  async findDueIds(context) {
-    const candidates = await context.db.queryRows(sql`
+  findDueIds: (context) =>
+    context.db.queryValues(sql`
       SELECT mail_id FROM mail_purge_candidates c WHERE ${buildDueCondition(context)}
-      LIMIT ${BATCH_SIZE}`);
-    return candidates.map((candidate) => candidate.mailId);
-  },
+      LIMIT ${BATCH_SIZE}`),
 };
 
 async function purgeMail(tx, mailId) {

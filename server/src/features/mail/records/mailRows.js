@@ -39,12 +39,10 @@ export const updateMailRow = (tx, mail, fields) =>
     UPDATE mails m SET (${buildColumnList(fields)}) = ROW (${buildValueList(fields)})
     WHERE m.id = ${mail.id} RETURNING ${MAIL_COLUMNS}`);
 
-export async function listDueMailIds(context, state) {
-  const mails = await context.db.queryRows(sql`
+export const listDueMailIds = (context, state) =>
+  context.db.queryValues(sql`
     SELECT id FROM mails WHERE state = ${state} AND due_at <= ${context.clock.now()}
     ORDER BY due_at`);
-  return mails.map((mail) => mail.id);
-}
 
 const buildMailSelect = (mailId) => sql`SELECT ${MAIL_COLUMNS} FROM mails m WHERE m.id = ${mailId}`;
 

@@ -32,7 +32,5 @@ export async function changeMailPassword(context, member, mailId, { password, hi
   });
 }
 
-async function listMailIdsWithPassword(tx, passwordId) {
-  const mails = await tx.db.queryRows(sql`SELECT id FROM mails WHERE password_id = ${passwordId}`);
-  return mails.map((mail) => mail.id);
-}
+const listMailIdsWithPassword = (tx, passwordId) =>
+  tx.db.queryValues(sql`SELECT id FROM mails WHERE password_id = ${passwordId}`);

@@ -48,11 +48,9 @@ const findMemberDelivery = (context, member, mailId) =>
     SELECT ${DELIVERY_COLUMNS} FROM mail_deliveries d
     WHERE d.mail_id = ${mailId} AND d.member_id = ${member.id}`);
 
-async function listOtherLockedIds(tx, member, mail) {
-  const mails = await tx.db.queryRows(sql`
+const listOtherLockedIds = (tx, member, mail) =>
+  tx.db.queryValues(sql`
     SELECT m.id FROM mails m JOIN mail_deliveries d ON d.mail_id = m.id
     WHERE m.password_id = ${mail.passwordId} AND m.id <> ${mail.id}
       AND d.member_id = ${member.id} AND d.revoked_at IS NULL
     ORDER BY m.sent_at DESC LIMIT ${MAX_PAGE_SIZE}`);
-  return mails.map(({ id }) => id);
-}

@@ -40,7 +40,7 @@ export const getLockoutKey = ({ passwordHash }, delivery) =>
   `mail:${passwordHash}:${delivery.memberId ?? delivery.address}`;
 
 async function countLinkFailure(tx, mail, delivery) {
-  const { wrongPasswordCount } = await tx.db.queryRow(sql`
+  const wrongPasswordCount = await tx.db.queryValue(sql`
     UPDATE mail_deliveries SET wrong_password_count = wrong_password_count + 1
     WHERE id = ${delivery.id} RETURNING wrong_password_count`);
   if (wrongPasswordCount !== MAX_WRONG_PASSWORD_COUNT) return;

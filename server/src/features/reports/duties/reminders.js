@@ -41,19 +41,16 @@ export async function remindOfDuty(tx, { day, duty: { formId }, states, sourceId
   const missingIds = states
     .filter(({ duties }) => duties.some((duty) => duty.formId === formId && !duty.filedAt))
     .map((state) => state.memberId);
-  const rows = await tx.db.queryRows(sql`
+  const remindedIds = await tx.db.queryValues(sql`
     INSERT INTO report_reminders (source_id, report_date, sent_on, member_id)
     SELECT ${sourceId}, ${day.date}, ${day.today}, unnest(${missingIds}::uuid[])
     ON CONFLICT DO NOTHING RETURNING member_id`);
-  const remindedIds = rows.map((row) => row.memberId);
   const link = { type: 'reportDuty', formId, reportDate: day.date };
   await notifyMembers(tx, remindedIds, { module: 'report', sourceId: formId, text, link });
   return remindedIds;
 }
 
-export async function listRemindedIds(context, day, sourceId) {
-  const rows = await context.db.queryRows(sql`
+export const listRemindedIds = (context, day, sourceId) =>
+  context.db.queryValues(sql`
     SELECT member_id FROM report_reminders
     WHERE sent_on = ${day.today} AND source_id = ${sourceId} AND report_date = ${day.date}`);
-  return rows.map((row) => row.memberId);
-}

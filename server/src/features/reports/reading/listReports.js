@@ -25,10 +25,10 @@ export const listReportsWithContent = async (context, member, query) =>
 
 /** Returns the set of authors of whom `member` may read a daily report for `date`. */
 export async function listDailyAuthorIds(context, member, date) {
-  const rows = await context.db.queryRows(sql`
+  const authorIds = await context.db.queryValues(sql`
     SELECT author_id FROM report_entries
     WHERE member_id = ${member.id} AND report_date = ${date} AND type = 'daily'`);
-  return new Set(rows.map((row) => row.authorId));
+  return new Set(authorIds);
 }
 
 export function countUnreadReports(context, member) {

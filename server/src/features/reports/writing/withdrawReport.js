@@ -10,10 +10,9 @@ import { lockOwnReport } from '../reportAccess.js';
 /** Takes a report from its readers. The author keeps it, and it no longer counts anywhere. */
 export async function withdrawReport(tx, author, id) {
   await lockOwnReport(tx, author, id);
-  const entries = await tx.db.queryRows(sql`
+  const readerIds = await tx.db.queryValues(sql`
     DELETE FROM report_entries WHERE report_id = ${id} AND member_id <> author_id
     RETURNING member_id`);
-  const readerIds = entries.map((entry) => entry.memberId);
   await tx.db.execute(sql`
     UPDATE reports
     SET withdrawn_at = ${tx.clock.now()}, withdrawn_from_ids = ${readerIds}, needs_answer = false

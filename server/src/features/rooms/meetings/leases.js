@@ -7,11 +7,9 @@ import { removePeers } from './leave.js';
 export const peerExpiryJob = {
   name: 'meetingPeerExpiry',
   run: removeExpiredPeers,
-  async findDueIds(context) {
-    const rows = await context.db.queryRows(sql`
-      SELECT DISTINCT room_id FROM meeting_peers WHERE ${buildExpiredCondition(context)}`);
-    return rows.map((row) => row.roomId);
-  },
+  findDueIds: (context) =>
+    context.db.queryValues(sql`
+      SELECT DISTINCT room_id FROM meeting_peers WHERE ${buildExpiredCondition(context)}`),
 };
 
 export function removeExpiredPeers(context, roomId) {

@@ -21,8 +21,5 @@ export async function relaySignal(tx, connectionId, signal) {
 }
 
 /** Deletes a signal and returns its payload, or undefined if its recipient has left. */
-export async function consumeSignal(context, signalId) {
-  const signal = await context.db.queryRow(sql`
-    DELETE FROM meeting_signals WHERE id = ${signalId} RETURNING payload`);
-  return signal?.payload;
-}
+export const consumeSignal = (context, signalId) =>
+  context.db.queryValue(sql`DELETE FROM meeting_signals WHERE id = ${signalId} RETURNING payload`);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import { createConnectionConfig } from '../../server/src/lib/database.js';
 import { StartupError } from '../../server/src/lib/errors.js';
 
@@ -26,12 +27,16 @@ export function ensureDatabase(databaseName) {
   });
 }
 
+// WITH (FORCE) is refused for an ordinary role while autovacuum works in the database.
 export const dropDatabase = (databaseName) =>
-  withAdminClient((client) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`),
-  );
+  withAdminClient(async (client) => {
+    await client.query(sql`
+      SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+      WHERE datname = ${databaseName} AND usename = current_user`);
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
+  });
 
-export async function withAdminClient(action) {
+async function withAdminClient(action) {
   const { client, serverUrl } = await connectToServer();
   try {
     return await action(client, serverUrl);

@@ -11,6 +11,7 @@ export async function startSmtpSink(handlers = {}) {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map((recipient) => recipient.address);

@@ -9,7 +9,7 @@ const REQUEST_PARTS = ['params', 'query', 'body', 'headers', 'fileText', 'eviden
 
 /** The rows about report duties need the morning of a working day. */
 export async function startAccessServer() {
-  const server = await startTestServer({ relayHandlers: { greetingDelay: 0 } });
+  const server = await startTestServer();
   await server.setTime(toInstant(MONDAY, '09:00', 'Asia/Seoul'));
   return server;
 }

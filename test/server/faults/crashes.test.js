@@ -21,7 +21,7 @@ import { mapConcurrently } from './mapConcurrently.js';
 
 const ALL_SUBJECTS = [...INCOMING_SUBJECTS, ...SCHEDULED_SUBJECTS];
 
-const server = await startTestServer({ relayHandlers: { greetingDelay: 0 } });
+const server = await startTestServer();
 after(server.close);
 const { sender, recipient, outsider, mailIds, leasedMailIds } = await runCrashScenario(server);
 const outsideCopies = await Promise.all(

@@ -60,7 +60,7 @@ async function handleRequest(context, route, request, reply) {
   const result = await runHandler(context, route, {
     member: request.member,
     params: parseIdParams(request.params),
-    query: route.query && validateInput(route.query, { ...request.query }),
+    query: route.query && validateInput(route.query, omitBlankValues(request.query)),
     body: route.body && validateInput(route.body, request.body),
     request,
     reply,
@@ -73,6 +73,9 @@ export function runHandler(context, { handle, handleInTransaction }, input) {
   if (handle) return handle({ context, ...input });
   return runTransaction(context, (tx) => handleInTransaction({ tx, ...input }));
 }
+
+const omitBlankValues = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
 function parseIdParams(params) {
   const entries = Object.entries(params);

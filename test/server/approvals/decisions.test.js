@@ -80,6 +80,13 @@ test("a resubmission restarts the line and keeps the earlier round's comments", 
   assert.deepEqual(comments, ['Fine by me', 'No receipt']);
 });
 
+test('a returned document can be resubmitted without its version', async () => {
+  const { firstApprover, submitApproval } = await createApprovalFixture(company);
+  const { id } = await decideApproval(firstApprover, await submitApproval(), 'return', 'Too much');
+  const values = { purpose: 'Bus to Incheon', amount: 17000 };
+  assert.equal((await submitApproval({ id, values })).state, 'pending');
+});
+
 test('a late retry of the first submit does not resubmit a returned document', async () => {
   const { firstApprover, submitApproval } = await createApprovalFixture(company);
   const id = randomUUID();

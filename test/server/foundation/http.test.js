@@ -27,6 +27,10 @@ test('a validation error does not echo the password', async () => {
   assert.equal(JSON.stringify(body).includes(password), false);
 });
 
+test('a blank query parameter counts as omitted', async () => {
+  assert.deepEqual((await admin.get('/reports?type=&authorId=&from=&to=&limit=')).items, []);
+});
+
 test('a forged cursor is a 400', async () => {
   await assert.rejects(admin.get('/notifications?cursor=WyJ4Il0'), { status: 400 });
 });

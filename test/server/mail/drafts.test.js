@@ -76,6 +76,20 @@ test("a late autosave does not overwrite the same device's newer text", async ()
   assert.equal((await reloadMail({ id })).body, 'Edit 2');
 });
 
+test('a draft can be saved again and submitted without its version', async () => {
+  const { id } = await saveDraft(randomUUID());
+  await saveDraft(id, { body: 'Edited' });
+  assert.equal((await submitMail({ id })).state, 'sent');
+});
+
+test('a late repeat of a submit does not send a cancelled mail that was edited since', async () => {
+  const request = { id: randomUUID(), holdSeconds: 60 };
+  await submitMail(request);
+  await sender.post(`/mail/${request.id}/cancel`);
+  await saveDraft(request.id, { body: 'Edited' });
+  await assert.rejects(submitMail(request), { code: 'version_conflict' });
+});
+
 test('a repeated autosave keeps the version', async () => {
   const { id, version } = await saveDraft(randomUUID());
   assert.equal((await saveDraft(id)).version, version);

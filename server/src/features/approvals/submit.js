@@ -37,7 +37,7 @@ async function resubmitApproval(tx, author, input) {
   const approval = await getReadableApproval(tx, author, input.id, { forUpdate: true });
   if (approval.submissionHash === hashSubmission(tx, input)) return presentApproval(tx, approval);
   if (!isEditable(approval)) throw createConflictError('This document has already been submitted');
-  if (input.version !== approval.version) {
+  if ((input.version ?? approval.version) !== approval.version) {
     throw createVersionConflictError('This document has changed. Open it again from Drafted.');
   }
   return startRound(tx, author, { ...approval, ...getDocumentDefinition(approval) }, input);

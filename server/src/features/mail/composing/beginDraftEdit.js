@@ -16,7 +16,7 @@ export async function beginDraftEdit(tx, sender, operation, input) {
   const requestHash = hashRequest(tx, operation, input);
   if (storedMail?.requestHash === requestHash) return { id, storedMail, isRepeat: true };
 
-  if (storedMail) assertCanOverwrite(storedMail, input);
+  if (storedMail) assertCanOverwrite(storedMail, operation, input);
   const versionFields = {
     requestHash,
     version: (storedMail?.version ?? 0) + 1,
@@ -39,11 +39,12 @@ function hashRequest(tx, operation, input) {
   return tx.keys.computeHmac(operation + JSON.stringify(fields, Object.keys(fields).sort()));
 }
 
-function assertCanOverwrite(mail, input) {
+function assertCanOverwrite(mail, operation, input) {
   assertNotReleased(mail);
   if (!isEditable(mail)) {
     throw createConflictError('This mail is waiting to be sent. Cancel it before you edit it.');
   }
-  // A request without a version was made before the draft existed.
-  assertCurrentDraft(mail, { ...input, version: input.version ?? 0 });
+  // A submit without a version may be a late retry of one that was cancelled or rejected since.
+  const needsVersion = operation === 'submit' && mail.submittedAt !== null;
+  assertCurrentDraft(mail, needsVersion ? { version: 0, ...input } : input);
 }

@@ -14,7 +14,7 @@ const DEFAULT_PORTS = { APP_PORT: 8081, PORT: 4000, CATCHER_PORT: 4080, INBOUND_
 
 const runningServices = [];
 
-async function startEverything(shouldReset) {
+async function startBackendAndApp(shouldReset) {
   const ports = {};
   for (const name of Object.keys(DEFAULT_PORTS)) ports[name] = await requireFreePort(name);
   const backend = await startBackend({ ports, shouldReset });
@@ -76,7 +76,7 @@ try {
   const options = { reset: { type: 'boolean' }, server: { type: 'string' } };
   const { values } = parseArgs({ options });
   if (values.server) await startAppOnly(values.server.replace(/\/$/, ''));
-  else await startEverything(values.reset);
+  else await startBackendAndApp(values.reset);
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
   await stopServices(1);

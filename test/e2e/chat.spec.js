@@ -2,7 +2,7 @@ import {
   createRoomFixture,
   listMessageTexts,
   sendNumberedMessages,
-} from '../server/rooms/support.js';
+} from '../server/rooms/roomFixture.js';
 import {
   addRecipient,
   attachFile,

@@ -1,5 +1,5 @@
 import { MAX_PARTICIPANT_COUNT } from '@intray/rules/rooms/limits.js';
-import { createRoomFixture, getLatestMeeting, joinMeeting } from '../server/rooms/support.js';
+import { createRoomFixture, getLatestMeeting, joinMeeting } from '../server/rooms/roomFixture.js';
 import { expectAccessible, getButton, getText, setOffline } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { openRoom } from './support/rooms.js';

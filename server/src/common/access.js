@@ -49,7 +49,7 @@ export const removeReaders = (tx, scopeIds, memberIds) =>
     DELETE FROM scope_readers
     WHERE scope_id = ANY (${scopeIds}) AND member_id = ANY (${memberIds})`);
 
-/** Returns `{id, name, active}` for every reader of `scopeId`. */
+/** Returns `{id, name, active}` forevery reader of `scopeId`. */
 export const listReaders = (context, scopeId) =>
   context.db.queryRows(sql`
     SELECT m.id, m.name, m.active FROM scope_readers r JOIN members m ON m.id = r.member_id

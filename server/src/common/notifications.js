@@ -23,7 +23,7 @@ export async function notifyMembers(tx, recipientIds, { module, sourceId, text, 
   publishToMembers(tx, memberIds, 'notification.new', { id });
 }
 
-/** Deletes the notifications about `sourceId`, for `recipientIds` or else for everyone. */
+/** Deletes the notifications about `sourceId`, for `recipientIds` or else foreveryone. */
 export async function deleteNotifications(tx, sourceId, recipientIds) {
   const memberIds = await tx.db.queryValues(sql`
     DELETE FROM notifications WHERE source_id = ${sourceId}

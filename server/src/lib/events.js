@@ -30,7 +30,7 @@ function packEvents(events) {
 }
 
 /**
- * Calls `onEvent` for every committed event, and `onReconnect` after a gap in which events may
+ * Calls `onEvent` forevery committed event, and `onReconnect` after a gap in which events may
  * have been missed. Resolves to a function that stops listening.
  */
 export async function listenForEvents({ database, log }, { onEvent, onReconnect }) {

@@ -30,7 +30,7 @@ export async function enqueueJobs(context, jobName, ids, runAt = context.clock.n
     FROM unnest(${ids}::text[]) AS id`);
 }
 
-/** The queue keeps a job for ever once it has failed, or was replaced while a dead process held it. */
+/** The queue keeps a job forever once it has failed, or was replaced while a dead process held it. */
 export const deleteFailedJobs = (context) =>
   context.db.execute(sql`
     SELECT graphile_worker.complete_jobs(ARRAY(

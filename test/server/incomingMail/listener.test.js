@@ -59,7 +59,7 @@ test('recipients in two companies each get a mail of their own', async () => {
   await assert.rejects(first.member.get(`/mail/${mail.id}`), { status: 404 });
 });
 
-test('a message above MAIL_MAX_MB is refused for good and not stored', async () => {
+test('a message above MAIL_MAX_MB is refused permanently and not stored', async () => {
   const { sendRaw, countMail } = await createInbox(server, company);
   await assert.rejects(sendRaw(buildMessageOfSize(MEGABYTE)), { responseCode: 552 });
   assert.equal(await countMail(), 0);

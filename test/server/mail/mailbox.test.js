@@ -15,7 +15,7 @@ const moveMail = (member, { id }, folder, fields) =>
 const isStored = async ({ id }) =>
   Boolean(await server.context.db.queryRow(sql`SELECT id FROM mails WHERE id = ${id}`));
 
-async function deleteForGood(member, mail) {
+async function deletePermanently(member, mail) {
   await moveMail(member, mail, 'trash');
   await member.post('/mail/trash/empty');
 }
@@ -141,7 +141,7 @@ test('scheduled mail cannot be trashed, where it would still be sent', async () 
   await assert.rejects(moveMail(sender, mail, 'trash'), { status: 409 });
 });
 
-test('only mail in Trash can be deleted for good', async () => {
+test('only mail in Trash can be deleted permanently', async () => {
   const { recipient, first, second } = await createConversationFixture();
   await moveMail(recipient, first, 'trash');
   await recipient.post('/mail/trash/delete', { ids: [first.id, second.id] });
@@ -151,7 +151,7 @@ test('only mail in Trash can be deleted for good', async () => {
 
 test("one member's deleting does not touch another's copy", async () => {
   const { sender, recipient, first } = await createConversationFixture();
-  await deleteForGood(sender, first);
+  await deletePermanently(sender, first);
   await server.runDueJobs();
   assert.equal((await recipient.get(`/mail/${first.id}`)).body, first.body);
 });
@@ -159,7 +159,7 @@ test("one member's deleting does not touch another's copy", async () => {
 test('mail that everyone has deleted is erased', async () => {
   const { sender, recipient, password, submitMail } = await createMailFixture(server);
   const mail = await submitMail({ secure: true, password });
-  await Promise.all([deleteForGood(sender, mail), deleteForGood(recipient, mail)]);
+  await Promise.all([deletePermanently(sender, mail), deletePermanently(recipient, mail)]);
   await server.runDueJobs();
   assert.equal(await isStored(mail), false);
 });
@@ -167,7 +167,7 @@ test('mail that everyone has deleted is erased', async () => {
 test("deleting a secure mail does not end an outsider's link", async () => {
   const { sender, password, sendSecureLink } = await createMailFixture(server);
   const { mail, token } = await sendSecureLink();
-  await deleteForGood(sender, mail);
+  await deletePermanently(sender, mail);
   await server.runDueJobs();
   assert.equal(
     (await server.anonymous.post('/secure/unlock', { token, password })).body,

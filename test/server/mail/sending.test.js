@@ -36,7 +36,7 @@ test('a recipient is notified at once', async () => {
   assert.deepEqual(await socket.waitForEvent('mail.changed'), { id });
 });
 
-test('a mail and its file are missing for everyone but its readers', async () => {
+test('a mail and its file are missing foreveryone but its readers', async () => {
   const { company, sender, approver, submitMail } = await createMailFixture(server);
   const otherCompany = await server.createCompany();
   const file = await sender.uploadFile({ name: 'a.txt', content: 'a' });

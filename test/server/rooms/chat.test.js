@@ -5,7 +5,7 @@ import { HOUR_MS } from '@intray/rules/limits.js';
 import { MAX_MESSAGE_LENGTH } from '@intray/rules/rooms/limits.js';
 import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
-import { createRoomFixture, listMessageTexts, sendNumberedMessages } from './support.js';
+import { createRoomFixture, listMessageTexts, sendNumberedMessages } from './roomFixture.js';
 
 const server = await startTestServer();
 after(() => server.close());

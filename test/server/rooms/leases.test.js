@@ -6,7 +6,7 @@ import sql from 'sql-template-tag';
 import { startServerProcess } from '../../../dev/localServer/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { createRoomFixture, getLatestMeeting, joinMeeting } from './support.js';
+import { createRoomFixture, getLatestMeeting, joinMeeting } from './roomFixture.js';
 
 const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 

@@ -10,7 +10,7 @@ import {
   getLatestMeeting,
   joinMeeting,
   listEvents,
-} from './support.js';
+} from './roomFixture.js';
 
 const STUN_URL = 'stun:stun.intray.example';
 const OFFER = { type: 'offer', sdp: 'v=0' };

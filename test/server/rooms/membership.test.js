@@ -11,7 +11,7 @@ import {
   joinMeeting,
   listEvents,
   listMessageTexts,
-} from './support.js';
+} from './roomFixture.js';
 
 const server = await startTestServer();
 after(() => server.close());

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { startServerProcess } from '../../../dev/localServer/serverProcess.js';
 import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
-import { createRoomFixture, drainEvents, joinMeeting, listEvents } from './support.js';
+import { createRoomFixture, drainEvents, joinMeeting, listEvents } from './roomFixture.js';
 
 // The in-process server only creates fixtures. Sockets connect to the two child processes.
 const server = await startTestServer();

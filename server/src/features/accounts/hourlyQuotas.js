@@ -21,6 +21,6 @@ export async function consumeHourlyQuota(context, key, maxCount) {
   throw new ApiError(429, ERROR_CODES.rateLimited, `Too many requests. Try again in ${duration}.`);
 }
 
-export const quotaCleanupJob = definePeriodicJob('quotaCleanup', (context) =>
+export const quotaCleanupJob = definePeriodicJob('accounts.quotaCleanup', (context) =>
   context.db.execute(sql`DELETE FROM hourly_quotas WHERE expires_at <= ${context.clock.now()}`),
 );

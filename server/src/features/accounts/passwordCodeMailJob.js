@@ -18,7 +18,7 @@ const LEASE_MS = 5 * MINUTE_MS;
 const BACKOFF = { firstDelayMs: MINUTE_MS, maxDelayMs: HOUR_MS };
 
 export const passwordCodeMailJob = {
-  name: 'passwordCodeMail',
+  name: 'accounts.passwordCodeMail',
   isSlow: true,
   run: sendCodeMail,
   findDueIds: (context) =>

@@ -1,8 +1,8 @@
 import { applyDeactivation, hasDecided } from '@intray/rules/approvals/flow.js';
 import sql from 'sql-template-tag';
-import { APPROVAL_COLUMNS } from './load.js';
-import { notifyAuthor } from './notify.js';
-import { saveApproval } from './save.js';
+import { notifyAuthor } from './notifications.js';
+import { APPROVAL_COLUMNS } from './queries.js';
+import { saveApproval } from './saveApproval.js';
 
 /** Returns each document that still needs the decision of `member`. A given approval stands. */
 export async function returnUndecidedApprovals(tx, member) {

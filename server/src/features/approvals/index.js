@@ -1,5 +1,5 @@
 import { returnUndecidedApprovals } from './deactivation.js';
-import { countPendingApprovals } from './list.js';
+import { countPendingApprovals } from './listApprovals.js';
 import { approvalRoutes } from './routes.js';
 
 export { getApprovalSnapshot } from './snapshot.js';

@@ -5,13 +5,13 @@ import {
   templateSchema,
 } from '@intray/rules/approvals/schemas.js';
 import { commentSchema, pageQuerySchema } from '@intray/rules/schemas.js';
-import { addApprovalComment } from './comment.js';
-import { decideApproval } from './decide.js';
-import { listApprovals } from './list.js';
-import { getApproval } from './load.js';
-import { submitApproval } from './submit.js';
+import { addApprovalComment } from './addApprovalComment.js';
+import { decideApproval } from './decideApproval.js';
+import { listApprovals } from './listApprovals.js';
+import { getApproval } from './queries.js';
+import { submitApproval } from './submitApproval.js';
 import { createTemplate, deleteTemplate, listTemplates, updateTemplate } from './templates.js';
-import { deleteDraft, withdrawApproval } from './withdraw.js';
+import { deleteDraft, withdrawApproval } from './withdrawApproval.js';
 
 export const approvalRoutes = [
   {

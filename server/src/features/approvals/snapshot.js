@@ -1,7 +1,7 @@
 import { getStepLabel, STATE_LABELS } from '@intray/rules/approvals/text.js';
 import { formatFormLines } from '@intray/rules/formFields.js';
 import { getMember } from '../../common/members.js';
-import { getApproval } from './load.js';
+import { getApproval } from './queries.js';
 
 /** Returns a document that `member` may read as plain text and file ids, or throws a 404. */
 export async function getApprovalSnapshot(context, member, id) {

@@ -4,7 +4,7 @@ import { attachFiles, listAttachments } from '../../common/files/attachments.js'
 import { claimRecordId } from '../../common/recordIds.js';
 import { indexItem } from '../../common/search/indexing.js';
 import { runTransaction } from '../../lib/transactions.js';
-import { updateArchiveItem } from './editItem.js';
+import { updateArchiveItem } from './editItems.js';
 import { getArchiveItem } from './queries.js';
 import { createSnapshot } from './snapshot.js';
 

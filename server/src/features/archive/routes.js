@@ -6,7 +6,7 @@ import {
 import { nameInputSchema, newFolderSchema } from '@intray/rules/schemas.js';
 import { toSinglePage } from '../../lib/paging.js';
 import { createArchiveItem } from './createItem.js';
-import { deleteArchiveItem, updateArchiveItem } from './editItem.js';
+import { deleteArchiveItem, updateArchiveItem } from './editItems.js';
 import { createFolder, deleteFolder, listFolders, renameFolder } from './folders.js';
 import { getArchiveItem, listArchiveItems } from './queries.js';
 

@@ -16,7 +16,7 @@ export async function claimReceipts(tx, memberIds, fingerprint) {
     ON CONFLICT DO NOTHING RETURNING member_id`);
 }
 
-export const receiptCleanupJob = definePeriodicJob('incomingMailReceiptCleanup', (context) =>
+export const receiptCleanupJob = definePeriodicJob('incomingMail.receiptCleanup', (context) =>
   context.db.execute(sql`
     DELETE FROM incoming_mail_receipts
     WHERE received_at < ${getTimeBefore(context, REPEAT_WINDOW_MS)}`),

@@ -14,16 +14,16 @@ import {
   returnMailOfDeactivatedMember,
   returnMailViolatingPolicy,
 } from './sending/organizationChanges.js';
-import { releaseJob } from './sending/release.js';
+import { releaseJob } from './sending/releaseMail.js';
 import { sendingRoutes } from './sending/routes.js';
 
 export { listMailAwaitingApproval } from './approval/pendingList.js';
-export { submitGeneratedMail } from './composing/submit.js';
+export { submitGeneratedMail } from './composing/submitMail.js';
 export { applyDeliveryReport } from './delivery/deliveryReports.js';
 export { getMailSnapshot } from './reading/snapshot.js';
 export { getMailStatus } from './reading/status.js';
 export { storeReceivedMail } from './receiving/storeReceivedMail.js';
-export { cancelGeneratedMail } from './sending/cancel.js';
+export { cancelGeneratedMail } from './sending/cancelMail.js';
 
 export const mailFeature = {
   routes: [

@@ -1,6 +1,6 @@
-import { cancelScheduledNotes } from './cancel.js';
-import { noteDeliveryJob } from './deliver.js';
-import { countUnreadNotes } from './list.js';
+import { cancelScheduledNotes } from './cancelNote.js';
+import { noteDeliveryJob } from './deliverNote.js';
+import { countUnreadNotes } from './listNotes.js';
 import { noteRoutes } from './routes.js';
 
 export const notesFeature = {

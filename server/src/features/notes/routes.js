@@ -4,13 +4,13 @@ import {
   noteUnlockSchema,
   pinChangeSchema,
 } from '@intray/rules/notes/schemas.js';
-import { cancelNote } from './cancel.js';
-import { listNotes } from './list.js';
-import { getNote } from './load.js';
-import { markNoteRead } from './markRead.js';
+import { cancelNote } from './cancelNote.js';
+import { listNotes } from './listNotes.js';
+import { markNoteRead } from './markNoteRead.js';
 import { getPinStatus, setPin } from './pin.js';
-import { sendNote } from './send.js';
-import { unlockNote } from './unlock.js';
+import { getNote } from './queries.js';
+import { sendNote } from './sendNote.js';
+import { unlockNote } from './unlockNote.js';
 
 export const noteRoutes = [
   {

@@ -6,12 +6,12 @@ import {
 } from '@intray/rules/projects/schemas.js';
 import { commentSchema, nameInputSchema, pageQuerySchema } from '@intray/rules/schemas.js';
 import { listActivities } from './activity.js';
-import { addProjectComment } from './comments.js';
+import { addProjectComment } from './addProjectComment.js';
 import { listDueTasks } from './dueTasks.js';
+import { createProject, renameProject } from './editProjects.js';
+import { createTask, deleteTask, updateTask } from './editTasks.js';
 import { addProjectMembers, removeProjectMember } from './membership.js';
-import { createProject, renameProject } from './projects.js';
 import { getProjectDetail, listProjects } from './queries.js';
-import { createTask, deleteTask, updateTask } from './tasks.js';
 
 export const projectRoutes = [
   {

@@ -1,5 +1,5 @@
 import { peerExpiryJob, renewPeerLeases } from './meetings/leases.js';
-import { leaveMeetings } from './meetings/leave.js';
+import { leaveMeetings } from './meetings/leaveMeetings.js';
 import { getMeeting } from './meetings/queries.js';
 import { consumeSignal } from './meetings/signals.js';
 import { getMessage } from './messageHistory.js';

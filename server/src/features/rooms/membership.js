@@ -6,10 +6,10 @@ import { deleteNotifications, notifyMembers } from '../../common/notifications.j
 import { publishToMembers, publishToReaders } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError } from '../../lib/errors.js';
-import { removePeers } from './meetings/leave.js';
+import { removePeers } from './meetings/leaveMeetings.js';
+import { getRoom } from './queries.js';
 import { createReadPositions } from './readPositions.js';
 import { lockReadableRoom } from './roomAccess.js';
-import { getRoom } from './roomQueries.js';
 
 export async function createRoom(tx, creator, input) {
   const { id, isRepeat } = await claimRecordId(tx, creator, 'room', input.id);
@@ -53,7 +53,7 @@ async function insertMembers(tx, actor, room, memberIds) {
   publishToReaders(tx, room.id, 'room.changed', { id: room.id });
 }
 
-// A deactivated member cannot leave, so counting them would fill a room for good.
+// A deactivated member cannot leave, so counting them would fill a room permanently.
 const countActiveMembers = (tx, roomId) =>
   tx.db.queryValue(sql`
     SELECT count(*) FROM scope_readers r JOIN members m ON m.id = r.member_id

@@ -9,8 +9,8 @@ import { pageQuerySchema } from '@intray/rules/schemas.js';
 import { listMeetings } from './meetings/queries.js';
 import { addRoomMembers, createRoom, leaveRoom } from './membership.js';
 import { listMessages } from './messageHistory.js';
+import { getRoom, listRooms } from './queries.js';
 import { markRoomRead } from './readPositions.js';
-import { getRoom, listRooms } from './roomQueries.js';
 import { sendMessage } from './sendMessage.js';
 
 export const roomRoutes = [

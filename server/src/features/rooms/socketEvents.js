@@ -4,9 +4,9 @@ import {
   signalSchema,
   socketMessageSchema,
 } from '@intray/rules/rooms/schemas.js';
-import { joinMeeting } from './meetings/join.js';
-import { leaveMeetings } from './meetings/leave.js';
-import { setMediaState } from './meetings/mediaState.js';
+import { joinMeeting } from './meetings/joinMeeting.js';
+import { leaveMeetings } from './meetings/leaveMeetings.js';
+import { setMediaState } from './meetings/setMediaState.js';
 import { relaySignal } from './meetings/signals.js';
 import { sendMessage } from './sendMessage.js';
 

@@ -45,7 +45,7 @@ purifier.addHook('uponSanitizeAttribute', (node, attribute) => {
 export function sanitizeHtml({ html, files, subject }) {
   const root = purifier.sanitize(html, PURIFIER_OPTIONS);
   const { head, body } = root.ownerDocument;
-  // No CSS selectors here or below: jsdom's selector engine keeps each document alive for good.
+  // No CSS selectors here or below: jsdom's selector engine keeps each document alive permanently.
   const walker = root.ownerDocument.createTreeWalker(body, window.NodeFilter.SHOW_ELEMENT);
   for (let element = body; element; element = walker.nextNode()) {
     if (element.localName === 'img') markImageSource(element, files);

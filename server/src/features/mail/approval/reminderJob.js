@@ -9,11 +9,11 @@ const REMINDER_TIME = '09:00';
 /** Only the sweep enqueues this job, since a reminder need not be punctual to the second. */
 export const approvalReminderJob = {
   name: 'mail.approvalReminder',
-  run: (context, mailId) => runTransaction(context, (tx) => remindIfDue(tx, mailId)),
+  run: (context, mailId) => runTransaction(context, (tx) => sendReminderIfDue(tx, mailId)),
   findDueIds: (context) => listDueMailIds(context, 'awaitingApproval'),
 };
 
-async function remindIfDue(tx, mailId) {
+async function sendReminderIfDue(tx, mailId) {
   const mail = await lockMailRow(tx, mailId);
   const now = tx.clock.now();
   if (mail?.state !== 'awaitingApproval' || mail.dueAt > now) return;

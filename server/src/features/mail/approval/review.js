@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { listAttachments } from '../../../common/files/attachments.js';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { getMail } from '../reading/getMail.js';
-import { readContent } from '../records/content.js';
+import { readMailContent } from '../records/content.js';
 import { findMailRow } from '../records/mailRows.js';
 import { findPasswordRow } from '../records/passwordRows.js';
 import { countApprovalRequests, presentOutcome } from './outcome.js';
@@ -53,7 +53,7 @@ const addBodyDiff = (change) =>
 
 /** Seals what the approver saw of `mail`, with the `event` of their decision. */
 export async function sealReview(tx, mail, event) {
-  const { body } = await readContent(tx, mail.id);
+  const { body } = await readMailContent(tx, mail.id);
   const attachments = await listAttachments(tx, mail.id);
   const password = await findPasswordRow(tx, mail.passwordId);
   const reviewedMail = { ...mail, body, attachments, hint: password?.hint ?? '' };

@@ -1,5 +1,5 @@
 import { mailDecisionSchema } from '@intray/rules/mail/schemas.js';
-import { decideMail } from './decide.js';
+import { decideMail } from './decideMail.js';
 import { getReview } from './review.js';
 
 export const approvalRoutes = [

@@ -3,7 +3,7 @@ import { toSinglePage } from '../../../lib/paging.js';
 import { listRecentAddresses } from './recentAddresses.js';
 import { saveDraft } from './saveDraft.js';
 import { getSignature, setSignature } from './signature.js';
-import { submitMail } from './submit.js';
+import { submitMail } from './submitMail.js';
 
 export const composingRoutes = [
   {

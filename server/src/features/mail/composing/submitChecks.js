@@ -9,7 +9,7 @@ import { requireActiveMembers } from '../../../common/members.js';
 import { createFieldError, createTooLargeError } from '../../../lib/errors.js';
 import { estimateMessageBytes } from '../delivery/messageSize.js';
 import { resolveRecipients } from '../delivery/resolveRecipients.js';
-import { readContent } from '../records/content.js';
+import { readMailContent } from '../records/content.js';
 
 /** Throws a 4xx unless `mail` may be submitted. Returns its resolved recipients. */
 export async function checkSubmission(tx, mail) {
@@ -17,7 +17,7 @@ export async function checkSubmission(tx, mail) {
   await assertOptionsAllowed(tx, company, mail);
   const recipients = await resolveRecipients(tx, company, listRecipients(mail));
   assertDeliverable(mail, recipients);
-  if (!mail.secure && hasExternalRecipient(company, mail)) await assertFitsRelay(tx, mail);
+  if (!mail.secure && hasExternalRecipient(company, mail)) await assertWithinSizeLimit(tx, mail);
   return recipients;
 }
 
@@ -37,8 +37,8 @@ function assertDeliverable(mail, recipients) {
   throw createFieldError(field, failedRecipient.reason, MAIL_ERROR_CODES.unknownRecipient);
 }
 
-async function assertFitsRelay(tx, mail) {
-  const content = await readContent(tx, mail.id);
+async function assertWithinSizeLimit(tx, mail) {
+  const content = await readMailContent(tx, mail.id);
   const files = await listAttachments(tx, mail.id);
   if (estimateMessageBytes(mail, content, files) <= tx.settings.mailMaxBytes) return;
 

@@ -1,7 +1,7 @@
 import { DEFAULT_LINK_DAYS } from '@intray/rules/mail/limits.js';
 import { addReaders } from '../../../common/access.js';
 import { attachFiles } from '../../../common/files/attachments.js';
-import { createPreview, readContent, writeContent } from '../records/content.js';
+import { createPreview, readMailContent, writeMailContent } from '../records/content.js';
 import { insertMailRow, updateMailRow } from '../records/mailRows.js';
 import { findParentMail, getThreadFields } from './parentMail.js';
 
@@ -33,7 +33,7 @@ export async function writeDraft(tx, sender, edit, input) {
     ? await updateMailRow(tx, storedMail, fields)
     : await insertDraftRow(tx, sender, { id, sourceId: input.sourceId ?? null, ...fields });
   const html = storedMail ? await getRetainedHtml(tx, id, input.body) : (input.html ?? null);
-  await writeContent(tx, mail, { body: input.body, html });
+  await writeMailContent(tx, mail, { body: input.body, html });
   await attachFiles(tx, sender, {
     itemId: id,
     fileIds: input.attachmentIds,
@@ -63,6 +63,6 @@ async function insertDraftRow(tx, sender, fields) {
 
 // Server-made HTML says the same as the text, so an edit of the text discards it.
 async function getRetainedHtml(tx, mailId, newBody) {
-  const { body, html } = await readContent(tx, mailId);
+  const { body, html } = await readMailContent(tx, mailId);
   return body === newBody ? html : null;
 }

@@ -2,11 +2,11 @@ import { Readable } from 'node:stream';
 import { addDisplayNames } from '@intray/rules/mail/recipients.js';
 import { listAttachedFileRows } from '../../../common/files/attachments.js';
 import { openFileContent, presentFile } from '../../../common/files/storage.js';
-import { readContent } from '../records/content.js';
+import { readMailContent } from '../records/content.js';
 
 /** Sends `mail` with its content to the addresses of `deliveries`. Bcc is only in the envelope. */
 export async function sendOrdinaryMessage(context, { mail, deliveries, signal }) {
-  const { body, html } = await readContent(context, mail.id);
+  const { body, html } = await readMailContent(context, mail.id);
   const fileRows = await listAttachedFileRows(context, [mail.id]);
   return context.mailer.sendMessage({
     ...buildCommonFields(mail, deliveries),

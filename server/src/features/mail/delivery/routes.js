@@ -1,5 +1,5 @@
-import { recallMail } from './recall.js';
-import { retryMail } from './retry.js';
+import { recallMail } from './recallMail.js';
+import { retryMail } from './retryMail.js';
 
 export const deliveryRoutes = [
   {

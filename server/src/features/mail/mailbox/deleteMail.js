@@ -14,7 +14,7 @@ export async function discardDraft(tx, member, mailId) {
   await deleteEntries(tx, member, await lockSelectedEntries(tx, member, { ids: [mailId] }));
 }
 
-/** Deletes for good the selected mail that is in Trash. */
+/** Permanently deletes the selected mail that is in Trash. */
 export async function deleteTrashedMail(tx, member, selection) {
   const selectedEntries = await lockSelectedEntries(tx, member, selection);
   const entries = selectedEntries.filter((entry) => entry.folder === 'trash');

@@ -31,7 +31,7 @@ export async function createFolder(tx, member, input) {
 
   await lockMailboxes(tx, [member.id]);
   const folders = await listFolders(tx, member);
-  assertNameIsFree(folders, input.name);
+  assertUniqueName(folders, input.name);
   if (folders.filter((folder) => folder.custom).length >= MAX_FOLDER_COUNT) {
     throw createFieldError('name', `You can have at most ${MAX_FOLDER_COUNT} folders`);
   }
@@ -45,7 +45,7 @@ export async function renameFolder(tx, member, folderId, { name }) {
   await lockMailboxes(tx, [member.id]);
   const folder = await getFolder(tx, member, folderId);
   const otherFolders = (await listFolders(tx, member)).filter(({ id }) => id !== folderId);
-  assertNameIsFree(otherFolders, name);
+  assertUniqueName(otherFolders, name);
   await tx.db.execute(sql`UPDATE mail_folders SET name = ${name} WHERE id = ${folderId}`);
   publishMailboxChange(tx, [member.id]);
   return { ...folder, name };
@@ -72,7 +72,7 @@ async function getFolder(context, member, folderId) {
   return folder;
 }
 
-function assertNameIsFree(folders, name) {
+function assertUniqueName(folders, name) {
   if (folders.some((folder) => normalizeSearchText(folder.name) === normalizeSearchText(name))) {
     throw createFieldError('name', 'You already have a folder with this name');
   }

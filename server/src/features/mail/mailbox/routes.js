@@ -39,7 +39,7 @@ export const mailboxRoutes = [
   {
     method: 'POST',
     url: '/mail/trash/delete',
-    summary: 'Delete mail in Trash for good',
+    summary: 'Delete mail in Trash permanently',
     body: mailSelectionSchema,
     handleInTransaction: ({ tx, member, body }) => deleteTrashedMail(tx, member, body),
   },

@@ -3,12 +3,12 @@ import { listAttachedFileRows, listAttachments } from '../../../common/files/att
 import { getLockoutEnd } from '../../../common/lockouts.js';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { runTransaction } from '../../../lib/transactions.js';
-import { readContent } from '../records/content.js';
+import { readMailContent } from '../records/content.js';
 import { getAccessState } from '../records/deliveryRows.js';
 import { findPasswordRow } from '../records/passwordRows.js';
 import { getLink, getUnlockedLink } from '../secure/links.js';
-import { recordOpening } from '../secure/opening.js';
 import { assertMailPassword, getLockoutKey } from '../secure/passwordCheck.js';
+import { recordOpening } from '../secure/recordOpening.js';
 import { listReplies } from './replies.js';
 
 /** Returns what the page shows before the password: nothing of the subject or content. */
@@ -40,7 +40,7 @@ export async function unlockLink(context, { token, password }) {
     cc: mail.cc,
     names: mail.names,
     subject: mail.subject,
-    ...(await readContent(tx, mail.id)),
+    ...(await readMailContent(tx, mail.id)),
     attachments: await listAttachments(tx, mail.id),
     sentAt: mail.sentAt,
     expiresAt: delivery.expiresAt,

@@ -10,7 +10,7 @@ import { claimRecordId } from '../../../common/recordIds.js';
 import { createConflictError } from '../../../lib/errors.js';
 import { writeDeliveries } from '../delivery/startDeliveries.js';
 import { insertExternalMail } from '../receiving/insertExternalMail.js';
-import { decodeContent } from '../records/content.js';
+import { decodeMailContent } from '../records/content.js';
 import { lockMailRow } from '../records/mailRows.js';
 import { createMessageId, limitReferences } from '../records/messageIds.js';
 import { getUnlockedLink } from '../secure/links.js';
@@ -62,7 +62,7 @@ export async function listReplies(context, { mail, delivery }) {
   const filesByReplyId = await loadAttachmentsByItemId(context, replyIds);
   return rows.map((row) => ({
     id: row.id,
-    body: decodeContent(context, row).body,
+    body: decodeMailContent(context, row).body,
     attachments: filesByReplyId.get(row.id),
     sentAt: row.sentAt,
   }));

@@ -1,7 +1,7 @@
 import { isEditable } from '@intray/rules/mail/states.js';
 import { loadAttachmentsByItemId } from '../../../common/files/attachments.js';
 import { isCurrentApprover } from '../approval/requests.js';
-import { decodeContent } from '../records/content.js';
+import { decodeMailContent } from '../records/content.js';
 import { getAccessState, listDeliveryRows } from '../records/deliveryRows.js';
 import { presentStatus } from './status.js';
 
@@ -67,7 +67,7 @@ function presentContent(context, row, files) {
     .filter((file) => file.id !== row.originalFileId)
     .map((file) => ({ ...file, contentId: row.contentIds[file.id] }));
   return {
-    ...decodeContent(context, row),
+    ...decodeMailContent(context, row),
     attachments,
     attachmentIds: attachments.map((file) => file.id),
     original: files.find((file) => file.id === row.originalFileId) ?? null,

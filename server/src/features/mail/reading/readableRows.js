@@ -3,14 +3,14 @@ import { createNotFoundError } from '../../../lib/errors.js';
 import { MAIL_COLUMNS } from '../records/mailRows.js';
 
 /** Returns the mail row with its content and the entry of `member`, or throws a 404. */
-export async function getReadableRow(context, member, mailId) {
+export async function getReadableMail(context, member, mailId) {
   const row = await context.db.queryRow(sql`${buildSelect(member)} WHERE m.id = ${mailId}`);
   if (!row) throw createNotFoundError();
   return row;
 }
 
 /** Returns such a row for each of `mailIds` that `member` may read, in that order. */
-export const listReadableRows = (context, member, mailIds) =>
+export const listReadableMails = (context, member, mailIds) =>
   context.db.queryRows(sql`
     ${buildSelect(member)} WHERE m.id = ANY (${mailIds})
     ORDER BY array_position(${mailIds}::uuid[], m.id)`);

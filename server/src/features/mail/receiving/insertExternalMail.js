@@ -1,7 +1,7 @@
 import { writeAttachments } from '../../../common/files/attachments.js';
 import { filterBlockingMemberIds } from '../mailbox/blockedSenders.js';
 import { addRecipientEntries } from '../mailbox/entries.js';
-import { createPreview, writeContent } from '../records/content.js';
+import { createPreview, writeMailContent } from '../records/content.js';
 import { notifyAboutMail, publishMailChange, quoteSubject } from '../records/events.js';
 import { insertMailRow } from '../records/mailRows.js';
 import { addRecipientReaders } from '../records/readers.js';
@@ -17,7 +17,7 @@ export async function insertExternalMail(tx, { fields, content, files, memberIds
     hasAttachments: files.length > inlineFiles.length,
     contentIds: Object.fromEntries(inlineFiles.map((file) => [file.id, file.contentId])),
   });
-  await writeContent(tx, mail, content);
+  await writeMailContent(tx, mail, content);
   const fileIds = [...files.map((file) => file.id), mail.originalFileId].filter(Boolean);
   await writeAttachments(tx, { itemId: mail.id, fileIds, isLocked: mail.secure });
   await addRecipientReaders(tx, mail, memberIds);

@@ -6,7 +6,7 @@ import sql from 'sql-template-tag';
 const PREVIEW_SOURCE_LENGTH = 2000;
 
 /** Stores `{body, html}`, sealed unless `mail` is both released and not secure. */
-export function writeContent(tx, mail, { body, html }) {
+export function writeMailContent(tx, mail, { body, html }) {
   const row =
     isReleased(mail) && !mail.secure
       ? { body, html, sealedContent: null }
@@ -19,13 +19,13 @@ export function writeContent(tx, mail, { body, html }) {
 }
 
 /** Returns `{body, html}`, without an access check. */
-export async function readContent(context, mailId) {
+export async function readMailContent(context, mailId) {
   const contentRow = await context.db.queryRow(sql`
     SELECT body, html, sealed_content FROM mail_contents WHERE mail_id = ${mailId}`);
-  return decodeContent(context, contentRow);
+  return decodeMailContent(context, contentRow);
 }
 
-export const decodeContent = (context, { body, html, sealedContent }) =>
+export const decodeMailContent = (context, { body, html, sealedContent }) =>
   sealedContent ? context.keys.unsealValue(sealedContent) : { body, html };
 
 export const createPreview = (body) =>

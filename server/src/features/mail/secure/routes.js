@@ -5,8 +5,8 @@ import {
   revokeSchema,
 } from '@intray/rules/mail/schemas.js';
 import { changeMailPassword } from './changePassword.js';
-import { unlockMail } from './memberUnlock.js';
 import { extendAccess, revokeAccess } from './senderControls.js';
+import { unlockMail } from './unlockMail.js';
 
 export const secureRoutes = [
   {

@@ -1,6 +1,6 @@
 import { mailVersionSchema, rescheduleSchema } from '@intray/rules/mail/schemas.js';
-import { cancelMail } from './cancel.js';
-import { rescheduleMail, sendMailNow } from './reschedule.js';
+import { cancelMail } from './cancelMail.js';
+import { rescheduleMail, sendMailNow } from './rescheduleMail.js';
 
 export const sendingRoutes = [
   {

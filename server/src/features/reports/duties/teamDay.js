@@ -7,7 +7,7 @@ import { REPORT_CHANGED_EVENT } from '../events.js';
 import { listDailyAuthorIds, listReportsWithContent } from '../reading/listReports.js';
 import { listTeamUnitIds } from '../units.js';
 import { countStatuses, listFilingStates, loadDutyDay } from './filingStates.js';
-import { listRemindedIds, remindOfDuty } from './reminders.js';
+import { listRemindedIds, sendDutyReminders } from './reminders.js';
 
 /** Returns who has filed, and a page of those of the day's reports that `head` may read. */
 export async function getTeamDay(context, head, query) {
@@ -42,7 +42,9 @@ export async function remindMissingMembers(tx, head, input) {
   const remindedIds = [];
   for (const duty of day.duties) {
     const text = `${head.name} is waiting for your report: ${duty.formName}, ${formatShortDate(day.date)}`;
-    remindedIds.push(...(await remindOfDuty(tx, { day, duty, states, sourceId: head.id, text })));
+    remindedIds.push(
+      ...(await sendDutyReminders(tx, { day, duty, states, sourceId: head.id, text })),
+    );
   }
   if (remindedIds.length === 0) {
     const message = 'You already reminded them today';

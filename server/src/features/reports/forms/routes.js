@@ -1,7 +1,7 @@
 import { reportFormSchema } from '@intray/rules/reports/schemas.js';
 import { toSinglePage } from '../../../lib/paging.js';
-import { listForms } from './formQueries.js';
-import { createForm, retireForm, updateForm } from './manageForms.js';
+import { createForm, retireForm, updateForm } from './editForms.js';
+import { listForms } from './queries.js';
 
 export const formRoutes = [
   {

@@ -7,7 +7,7 @@ import { assertNotWithdrawn, lockOwnReport, lockReadableReport } from '../report
 import { getReport } from './reportDetail.js';
 
 /** Adds a comment. One by a reader answers the author's "I need an answer". */
-export async function commentOnReport(tx, member, id, input) {
+export async function addReportComment(tx, member, id, input) {
   const report = await lockReadableReport(tx, member, id);
   assertNotWithdrawn(report);
   const commenterIds = (await listComments(tx, id)).map((comment) => comment.authorId);

@@ -7,7 +7,7 @@ import {
 } from '@intray/rules/reports/schemas.js';
 import { commentSchema } from '@intray/rules/schemas.js';
 import { sendDownload } from '../../../lib/http/downloads.js';
-import { commentOnReport } from './answers.js';
+import { addReportComment } from './answers.js';
 import { exportReports } from './exportReports.js';
 import { listReports } from './listReports.js';
 import { confirmReport, markReportRead } from './receipts.js';
@@ -71,6 +71,6 @@ export const readingRoutes = [
     summary: 'Comment on a report',
     body: commentSchema,
     handleInTransaction: ({ tx, member, params, body }) =>
-      commentOnReport(tx, member, params.id, body),
+      addReportComment(tx, member, params.id, body),
   },
 ];

@@ -7,7 +7,7 @@ import { createConflictError } from '../../../lib/errors.js';
  * Throws a 409 if `author` has another daily of this form and date. Its details,
  * `{reportId, reportVersion}`, let the caller send the same text as a revision.
  */
-export async function assertOnlyDaily(tx, author, { id, type, formId, reportDate }) {
+export async function assertUniqueDaily(tx, author, { id, type, formId, reportDate }) {
   if (type !== 'daily') return;
   // Two devices may file at once; the second must see the first one's row.
   await tx.db.execute(sql`

@@ -12,7 +12,7 @@ import { publishToMembers } from '../../../common/realtime/publish.js';
 import { claimRecordId } from '../../../common/recordIds.js';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { mapPage, queryPage } from '../../../lib/paging.js';
-import { getFormVersion } from '../forms/formQueries.js';
+import { getFormVersion } from '../forms/queries.js';
 
 const DRAFT_CHANGED_EVENT = 'reportDraft.changed';
 const EXCERPT_SOURCE_LENGTH = 500;

@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import { getCompanyDate } from '../../../common/companies.js';
-import { parseFormContent } from '../forms/formQueries.js';
+import { parseFormContent } from '../forms/queries.js';
 import { getReport } from '../reading/reportDetail.js';
-import { assertOnlyDaily } from './dailyUniqueness.js';
+import { assertUniqueDaily } from './dailyUniqueness.js';
+import { distributeVersion } from './distributeVersion.js';
 import { claimDraft, consumeDraft } from './drafts.js';
-import { publishVersion } from './publishVersion.js';
 import { assertSameSubmission, hashSubmission } from './repeats.js';
 
 export async function fileReport(tx, author, input) {
@@ -16,7 +16,7 @@ export async function fileReport(tx, author, input) {
   }
   if (draft) await consumeDraft(tx, author, draft, input);
   await insertReport(tx, author, id, input);
-  await publishVersion(tx, author, id, input);
+  await distributeVersion(tx, author, id, input);
   return getReport(tx, author, id);
 }
 
@@ -25,7 +25,7 @@ async function insertReport(tx, author, id, input) {
   const now = tx.clock.now();
   const reportDate = input.reportDate ?? (await getCompanyDate(tx, author.companyId));
   const { form, values } = await parseFormContent(tx, author, input);
-  await assertOnlyDaily(tx, author, { id, type, formId, reportDate });
+  await assertUniqueDaily(tx, author, { id, type, formId, reportDate });
   await tx.db.execute(sql`
     INSERT INTO reports (id, company_id, author_id, submission_hash, type, report_date, form_id,
       form_version, form_values, title, body, needs_answer, created_at, updated_at, filed_at)

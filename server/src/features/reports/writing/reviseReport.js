@@ -4,15 +4,15 @@ import { MAX_REPORT_VERSION_COUNT } from '@intray/rules/reports/limits.js';
 import sql from 'sql-template-tag';
 import { listAttachments, writeAttachments } from '../../../common/files/attachments.js';
 import { createConflictError } from '../../../lib/errors.js';
-import { parseFormContent } from '../forms/formQueries.js';
+import { parseFormContent } from '../forms/queries.js';
 import { cancelOutsideCopies } from '../outsideCopy.js';
 import { notifyReaders } from '../readers.js';
 import { setNeedsAnswer } from '../reading/answers.js';
 import { getReport } from '../reading/reportDetail.js';
 import { assertNotWithdrawn, lockOwnReport } from '../reportAccess.js';
-import { assertOnlyDaily } from './dailyUniqueness.js';
+import { assertUniqueDaily } from './dailyUniqueness.js';
+import { distributeVersion } from './distributeVersion.js';
 import { claimDraft, consumeDraft } from './drafts.js';
-import { publishVersion } from './publishVersion.js';
 import { assertSameSubmission, hashSubmission } from './repeats.js';
 
 export async function reviseReport(tx, author, id, input) {
@@ -32,7 +32,7 @@ export async function reviseReport(tx, author, id, input) {
   await setNeedsAnswer(tx, id, input.needsAnswer);
   await cancelOutsideCopies(tx, id);
   await notifyReaders(tx, report, `${author.name} edited a report: ${input.title}`);
-  await publishVersion(tx, author, id, input, { isAddedLater: true });
+  await distributeVersion(tx, author, id, input, { isAddedLater: true });
   return getReport(tx, author, id);
 }
 
@@ -67,7 +67,7 @@ async function replaceContent(tx, author, report, input) {
   const reportDate = input.reportDate ?? report.reportDate;
   const formVersion = formId && (input.formVersion ?? report.form.version);
   const { values } = await parseFormContent(tx, author, { ...input, type, formId, formVersion });
-  await assertOnlyDaily(tx, author, { id, type, formId, reportDate });
+  await assertUniqueDaily(tx, author, { id, type, formId, reportDate });
   await tx.db.execute(sql`
     WITH report AS (
       UPDATE reports SET version = version + 1, title = ${input.title}, body = ${input.body},

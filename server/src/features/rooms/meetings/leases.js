@@ -1,11 +1,11 @@
 import { PARTICIPANT_LEASE_MS } from '@intray/rules/rooms/limits.js';
 import sql from 'sql-template-tag';
 import { getTimeAfter } from '../../../lib/time.js';
-import { removePeers } from './leave.js';
+import { removePeers } from './leaveMeetings.js';
 
 /** Removes the peers of a server process that died without running its socket close hooks. */
 export const peerExpiryJob = {
-  name: 'meetingPeerExpiry',
+  name: 'rooms.peerExpiry',
   run: removeExpiredPeers,
   findDueIds: (context) =>
     context.db.queryValues(sql`

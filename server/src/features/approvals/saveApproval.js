@@ -5,7 +5,7 @@ import { addReaders, listReaderIds, removeReaders } from '../../common/access.js
 import { deleteNotifications } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
 import { indexItem } from '../../common/search/indexing.js';
-import { APPROVAL_COLUMNS, presentApproval } from './load.js';
+import { APPROVAL_COLUMNS, presentApproval } from './queries.js';
 
 /**
  * Writes a new or locked document as its next version, with the readers, list entries and search

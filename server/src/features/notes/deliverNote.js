@@ -6,13 +6,13 @@ import { notifyMembers } from '../../common/notifications.js';
 import { publishToReaders } from '../../common/realtime/publish.js';
 import { indexItem } from '../../common/search/indexing.js';
 import { runTransaction } from '../../lib/transactions.js';
-import { NOTE_COLUMNS } from './load.js';
+import { NOTE_COLUMNS } from './queries.js';
 
 const buildDueCondition = (context) =>
   sql`n.state = 'scheduled' AND n.scheduled_at <= ${context.clock.now()}`;
 
 export const noteDeliveryJob = {
-  name: 'deliverNote',
+  name: 'notes.delivery',
 
   run: (context, id) =>
     runTransaction(context, async (tx) => {

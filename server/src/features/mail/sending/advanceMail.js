@@ -5,7 +5,7 @@ import { writeSenderEntry } from '../mailbox/entries.js';
 import { publishMailChange } from '../records/events.js';
 import { appendHistory } from '../records/history.js';
 import { updateMailRow } from '../records/mailRows.js';
-import { releaseJob, releaseMail } from './release.js';
+import { releaseJob, releaseMail } from './releaseMail.js';
 
 /** Moves a submitted, locked `mail` to its next step: approval, then its send time, then release. */
 export function advanceMail(tx, mail, holdSeconds = 0) {

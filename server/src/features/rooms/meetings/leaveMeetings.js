@@ -1,7 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { runTransaction } from '../../../lib/transactions.js';
 import { lockRoom } from '../roomAccess.js';
-import { recordMeetingChange } from './recordChange.js';
+import { recordMeetingChange } from './recordMeetingChange.js';
 
 /** Removes a socket from the meeting of `roomId`, or without it from every meeting. */
 export async function leaveMeetings(context, connectionId, roomId) {

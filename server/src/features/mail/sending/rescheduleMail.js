@@ -7,7 +7,7 @@ import { getMail } from '../reading/getMail.js';
 import { assertNotReleased, assertVersion } from '../records/conflicts.js';
 import { appendHistory } from '../records/history.js';
 import { lockOwnMail, updateMailRow } from '../records/mailRows.js';
-import { advanceMail } from './advance.js';
+import { advanceMail } from './advanceMail.js';
 
 export async function rescheduleMail(tx, sender, mailId, input) {
   const mail = await lockOwnMail(tx, sender, mailId);

@@ -7,8 +7,8 @@ import { sendOutsideCopy } from '../outsideCopy.js';
 import { deliverReport } from '../readers.js';
 import { getReadableReport } from '../reportAccess.js';
 
-/** Brings the version of report `id` that was just written to its readers, search and outside. */
-export async function publishVersion(tx, author, id, input, { isAddedLater = false } = {}) {
+/** Delivers and indexes the new version of report `id`, and sends its outside copy. */
+export async function distributeVersion(tx, author, id, input, { isAddedLater = false } = {}) {
   const recipients = { recipientIds: input.internalRecipientIds, isAddedLater };
   const readerIds = await deliverReport(tx, author, { ...input, id }, recipients);
   await attachFiles(tx, author, { itemId: id, fileIds: input.attachmentIds });

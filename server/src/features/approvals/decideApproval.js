@@ -5,9 +5,9 @@ import {
   createForbiddenError,
   createVersionConflictError,
 } from '../../lib/errors.js';
-import { getReadableApproval } from './load.js';
-import { notifyAuthor, notifyCurrentApprover } from './notify.js';
-import { saveApproval } from './save.js';
+import { notifyAuthor, notifyCurrentApprover } from './notifications.js';
+import { getReadableApproval } from './queries.js';
+import { saveApproval } from './saveApproval.js';
 
 export async function decideApproval(tx, member, id, decision) {
   const lockedApproval = await getReadableApproval(tx, member, id, { forUpdate: true });

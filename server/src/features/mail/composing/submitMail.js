@@ -4,7 +4,7 @@ import { getMail } from '../reading/getMail.js';
 import { appendHistory } from '../records/history.js';
 import { updateMailRow } from '../records/mailRows.js';
 import { createMessageId } from '../records/messageIds.js';
-import { advanceMail } from '../sending/advance.js';
+import { advanceMail } from '../sending/advanceMail.js';
 import { beginDraftEdit } from './beginDraftEdit.js';
 import { checkSubmission } from './submitChecks.js';
 import { assertSamePassword, preparePassword } from './submitPassword.js';

@@ -11,7 +11,7 @@ import {
 } from '../../../lib/errors.js';
 import { loadDutyDay } from '../duties/filingStates.js';
 import { loadUnitsById } from '../units.js';
-import { listForms } from './formQueries.js';
+import { listForms } from './queries.js';
 
 const FORM_CHANGED_EVENT = 'reportForm.changed';
 

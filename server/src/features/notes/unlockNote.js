@@ -1,9 +1,9 @@
 import { assertCanRead } from '../../common/access.js';
 import { createUnlockGrant } from '../../common/unlockGrants.js';
 import { runTransaction } from '../../lib/transactions.js';
-import { getNote } from './load.js';
-import { markNoteRead } from './markRead.js';
+import { markNoteRead } from './markNoteRead.js';
 import { assertCorrectPin } from './pin.js';
+import { getNote } from './queries.js';
 
 /** Returns the note with its content, and the `unlockToken` that opens its files. */
 export async function unlockNote(context, member, id, { pin }) {

@@ -8,7 +8,7 @@ import { createConflictError } from '../../../lib/errors.js';
 import { lockReadableRoom } from '../roomAccess.js';
 import { getLeaseExpiry, removeExpiredPeers } from './leases.js';
 import { getMeeting, listOngoingMeetings } from './queries.js';
-import { recordMeetingChange } from './recordChange.js';
+import { recordMeetingChange } from './recordMeetingChange.js';
 
 /** Starts or joins the room's meeting. Returns the meeting, with `peerId` and `iceServers`. */
 export async function joinMeeting(tx, member, connectionId, { roomId, isMuted, isCameraOn }) {

@@ -7,8 +7,8 @@ import { publishToReaders } from '../../common/realtime/publish.js';
 import { claimRecordId } from '../../common/recordIds.js';
 import { createFieldError } from '../../lib/errors.js';
 import { enqueueJobs } from '../../lib/jobs.js';
-import { deliverNote, noteDeliveryJob } from './deliver.js';
-import { getNote, NOTE_COLUMNS } from './load.js';
+import { deliverNote, noteDeliveryJob } from './deliverNote.js';
+import { getNote, NOTE_COLUMNS } from './queries.js';
 
 /** Delivers a note now, or schedules it for `input.scheduledAt`. */
 export async function sendNote(tx, sender, input) {

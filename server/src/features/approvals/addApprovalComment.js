@@ -1,8 +1,8 @@
 import { getApprovalTitle } from '@intray/rules/approvals/text.js';
 import { addComment } from '../../common/comments.js';
 import { publishToReaders } from '../../common/realtime/publish.js';
-import { getReadableApproval, presentApproval } from './load.js';
-import { indexApproval } from './save.js';
+import { getReadableApproval, presentApproval } from './queries.js';
+import { indexApproval } from './saveApproval.js';
 
 /** Notifies the author and the approvers whom the document has reached. */
 export async function addApprovalComment(tx, member, id, input) {

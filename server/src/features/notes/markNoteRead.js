@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { markNotificationsRead } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
-import { getReadableNote } from './load.js';
+import { getReadableNote } from './queries.js';
 
 export async function markNoteRead(tx, member, id) {
   const note = await getReadableNote(tx, member, id);

@@ -11,7 +11,7 @@ import { assertVersion, createMailConflictError } from '../records/conflicts.js'
 import { notifySender, quoteSubject } from '../records/events.js';
 import { appendHistory } from '../records/history.js';
 import { findMailRow, lockMailRow, updateMailRow } from '../records/mailRows.js';
-import { advanceMail } from '../sending/advance.js';
+import { advanceMail } from '../sending/advanceMail.js';
 import { revertToDraft } from '../sending/returnToDrafts.js';
 import { countApprovalRequests, findOutcomeEvent, presentOutcome } from './outcome.js';
 import { endApproverAccess, isCurrentApprover } from './requests.js';

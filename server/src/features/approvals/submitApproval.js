@@ -17,9 +17,9 @@ import {
   createVersionConflictError,
 } from '../../lib/errors.js';
 import { assertNoFieldErrors } from '../../lib/validation.js';
-import { getReadableApproval, presentApproval } from './load.js';
-import { notifyCurrentApprover } from './notify.js';
-import { saveApproval } from './save.js';
+import { notifyCurrentApprover } from './notifications.js';
+import { getReadableApproval, presentApproval } from './queries.js';
+import { saveApproval } from './saveApproval.js';
 import { getTemplate } from './templates.js';
 
 /** Submits a new document, or resubmits the withdrawn or returned one with `input.id`. */

@@ -8,18 +8,18 @@ import { enqueueJobs } from '../../../lib/jobs.js';
 import { runTransaction } from '../../../lib/transactions.js';
 import { deliverToInboxes, startDeliveries } from '../delivery/startDeliveries.js';
 import { writeSenderEntry } from '../mailbox/entries.js';
-import { createPreview, readContent, writeContent } from '../records/content.js';
+import { createPreview, readMailContent, writeMailContent } from '../records/content.js';
 import { listDueMailIds, lockMailRow, updateMailRow } from '../records/mailRows.js';
 import { indexMail } from '../records/searchIndex.js';
 import { RETURN_REASONS, returnToDrafts } from './returnToDrafts.js';
 
 export const releaseJob = {
   name: 'mail.release',
-  run: (context, mailId) => runTransaction(context, (tx) => releaseIfDue(tx, mailId)),
+  run: (context, mailId) => runTransaction(context, (tx) => releaseMailIfDue(tx, mailId)),
   findDueIds: (context) => listDueMailIds(context, 'scheduled'),
 };
 
-async function releaseIfDue(tx, mailId) {
+async function releaseMailIfDue(tx, mailId) {
   const mail = await lockMailRow(tx, mailId);
   if (mail?.state !== 'scheduled') return;
   const delayMs = tx.clock.now() - mail.dueAt;
@@ -36,7 +36,7 @@ export async function releaseMail(tx, mail) {
   const violation = findPolicyViolation(company, mail);
   if (violation) return returnToDrafts(tx, mail, violation.message);
 
-  const content = await readContent(tx, mail.id);
+  const content = await readMailContent(tx, mail.id);
   const files = mail.hasAttachments ? await listAttachments(tx, mail.id) : [];
   const sentMail = await updateMailRow(tx, mail, {
     state: 'sent',
@@ -46,7 +46,7 @@ export async function releaseMail(tx, mail) {
     sealedPreview: null,
     sealedReview: null,
   });
-  await writeContent(tx, sentMail, content);
+  await writeMailContent(tx, sentMail, content);
   const memberIds = await startDeliveries(tx, company, sentMail, listRecipients(mail));
   await indexMail(tx, sentMail, { body: content.body, files });
   await deliverToInboxes(tx, sentMail, memberIds);

@@ -5,7 +5,7 @@ import { formatCount } from '@intray/rules/text.js';
 import sql, { empty } from 'sql-template-tag';
 import { encodeCursor, mapPage, queryPage } from '../../lib/paging.js';
 import { listMailAwaitingApproval } from '../mail/index.js';
-import { APPROVAL_COLUMNS } from './load.js';
+import { APPROVAL_COLUMNS } from './queries.js';
 
 /** A row's `type` is the link type that opens it. */
 export async function listApprovals(context, member, query) {

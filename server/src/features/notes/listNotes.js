@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { queryPage } from '../../lib/paging.js';
-import { NOTE_COLUMNS, presentNotes } from './load.js';
+import { NOTE_COLUMNS, presentNotes } from './queries.js';
 
 const QUERY_BUILDERS_BY_FOLDER = {
   inbox: (member) => ({

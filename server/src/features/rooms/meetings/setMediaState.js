@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { createNotFoundError } from '../../../lib/errors.js';
 import { lockReadableRoom } from '../roomAccess.js';
-import { recordMeetingChange } from './recordChange.js';
+import { recordMeetingChange } from './recordMeetingChange.js';
 
 export async function setMediaState(tx, member, connectionId, { roomId, isMuted, isCameraOn }) {
   await lockReadableRoom(tx, member, roomId);

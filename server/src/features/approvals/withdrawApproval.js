@@ -8,8 +8,8 @@ import { deleteScope } from '../../common/deleteScope.js';
 import { deleteNotifications } from '../../common/notifications.js';
 import { publishToMembers } from '../../common/realtime/publish.js';
 import { createConflictError, createForbiddenError } from '../../lib/errors.js';
-import { getReadableApproval } from './load.js';
-import { saveApproval } from './save.js';
+import { getReadableApproval } from './queries.js';
+import { saveApproval } from './saveApproval.js';
 
 export async function withdrawApproval(tx, member, id) {
   const approval = await lockOwnApproval(tx, member, id);

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { publishToReaders } from '../../common/realtime/publish.js';
 import { createConflictError, createForbiddenError } from '../../lib/errors.js';
-import { getNote, getReadableNote } from './load.js';
+import { getNote, getReadableNote } from './queries.js';
 
 /** The row lock decides a race with the delivery job. */
 export async function cancelNote(tx, member, id) {

@@ -5,17 +5,17 @@ import { runTransaction } from '../../../lib/transactions.js';
 import { changeMail } from '../mailbox/changeMail.js';
 import { getMail } from '../reading/getMail.js';
 import { presentMails } from '../reading/presentMail.js';
-import { getReadableRow, listReadableRows } from '../reading/readableRows.js';
+import { getReadableMail, listReadableMails } from '../reading/readableRows.js';
 import { DELIVERY_COLUMNS } from '../records/deliveryRows.js';
-import { recordOpening } from './opening.js';
 import { assertMailPassword } from './passwordCheck.js';
+import { recordOpening } from './recordOpening.js';
 
 /**
  * Returns the Mail with its content and the `unlockToken` for its files. With
  * `includeConversation`, `others` holds the member's other mail that has the same password.
  */
 export async function unlockMail(context, member, mailId, { password, includeConversation }) {
-  const mail = await getReadableRow(context, member, mailId);
+  const mail = await getReadableMail(context, member, mailId);
   if (!mail.secure || mail.canReadLocked) {
     return { ...(await getMail(context, member, mailId)), others: [] };
   }
@@ -33,7 +33,7 @@ export async function unlockMail(context, member, mailId, { password, includeCon
 
 async function openMails(tx, member, mailIds) {
   await changeMail(tx, member, { ids: mailIds, read: true });
-  const rows = await listReadableRows(tx, member, mailIds);
+  const rows = await listReadableMails(tx, member, mailIds);
   const unlockTokens = [];
   for (const mail of rows) {
     const delivery = await findMemberDelivery(tx, member, mail.id);

@@ -27,8 +27,8 @@ async function attemptTransaction(context, action) {
   try {
     await client.query('BEGIN');
     const result = await action(tx);
-    await sendEvents(tx.db, tx.pendingEvents);
-    await client.query('COMMIT');
+    // Pipelined, so that locks are released one round trip sooner. After an error, COMMIT rolls back.
+    await Promise.all([sendEvents(tx.db, tx.pendingEvents), client.query('COMMIT')]);
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch((cause) => {

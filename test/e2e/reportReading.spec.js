@@ -1,5 +1,6 @@
 import { readSheet } from 'read-excel-file/node';
-import { fileOccasional, listNotificationTexts } from '../support/salesTeam.js';
+import { listNotificationTexts } from '../support/notifications.js';
+import { fileOccasional } from '../support/salesTeam.js';
 import {
   addRecipient,
   expectAccessible,

@@ -14,7 +14,7 @@ import { assertProperty } from '../support/properties.js';
 
 const company = { timeZone: 'Asia/Seoul', workingDays: [1, 2, 3, 4, 5], holidays: ['2027-01-11'] };
 
-test('a local date and time survive conversion to an instant in any zone', () => {
+test('a local date and time round-trip through an instant in any zone', () => {
   const timeZones = fc.constantFrom(
     'Asia/Seoul',
     'America/Los_Angeles',

@@ -45,7 +45,7 @@ test('a reply to all has everyone once, without oneself or Bcc', () => {
   });
 });
 
-test('reply prefixes do not pile up, in any language', () => {
+test('reply prefixes do not accumulate, in any language', () => {
   for (const subject of ['Order', 'RE: re: Order', '답장: AW: Order', 'Re[2]: 回复：Order']) {
     assert.equal(createReplySubject(subject), 'Re: Order');
   }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { sendComposedMessage, sendRawMessage } from '../../dev/localServer/smtpClient.js';
+import { PassThrough } from 'node:stream';
+import {
+  openSmtpClient,
+  sendComposedMessage,
+  sendRawMessage,
+} from '../../dev/localServer/smtpClient.js';
 import { listMailIds } from './mail.js';
 
 export const OUTSIDE_SENDER = 'buyer@cafe.example';
@@ -45,3 +50,13 @@ export async function createInbox(server, company, memberFields) {
 }
 
 export const listFileNames = (mail) => mail.attachments.map((file) => file.name);
+
+/** Sends the start of a message to `member` by SMTP and never its end. Returns the client. */
+export async function sendUnfinishedMessage(server, member) {
+  const client = await openSmtpClient(server.smtpPort);
+  const raw = new PassThrough();
+  raw.write(buildRawMessage('The first half'));
+  // This rejects when the caller closes the client.
+  client.sendMessage({ from: OUTSIDE_SENDER, to: member.email, raw }).catch(() => {});
+  return client;
+}

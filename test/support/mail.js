@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import PostalMime from 'postal-mime';
 import { storeReceivedMail } from '../../server/src/features/mail/index.js';
 import { runTransaction } from '../../server/src/lib/transactions.js';
+import { listNotifications } from './notifications.js';
 import { createRandomName } from './testServer.js';
 
 export const createOutsideAddress = (prefix = 'buyer') =>
@@ -54,7 +55,7 @@ export async function createMailFixture(server) {
     reloadMail: ({ id }) => sender.get(`/mail/${id}`),
     decideMail: ({ id, version }, action, comment) =>
       approver.post(`/mail/${id}/act`, { action, comment, version }),
-    getTimeAfter: (durationMs) => new Date(server.clock.now().getTime() + durationMs).toISOString(),
+    getTimeAfter: server.getTimeAfter,
   };
 }
 
@@ -64,8 +65,7 @@ export const listMail = async (member, folder = 'inbox', query = '') =>
 export const listMailIds = async (member, folder, query = 'threads=false') =>
   (await listMail(member, folder, query)).map((mail) => mail.id);
 
-export const listMailNotifications = async (member) =>
-  (await member.get('/notifications?module=mail')).items;
+export const listMailNotifications = (member) => listNotifications(member, 'mail');
 
 export const listRelayedMessages = (server, address) =>
   server.relay.messages.filter((message) => message.to.includes(address));

@@ -79,6 +79,3 @@ export const reviseReport = (author, report, fields) =>
 
 export const listReportIds = async (member, query = '') =>
   (await member.get(`/reports?${query}`)).items.map((report) => report.id);
-
-export const listNotificationTexts = async (member) =>
-  (await member.get('/notifications')).items.map((notification) => notification.text);

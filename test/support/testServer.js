@@ -8,6 +8,7 @@ import { startInProcessServer } from '../../dev/localServer/inProcessServer.js';
 import { dropDatabase, ensureDatabase } from '../../dev/localServer/postgres.js';
 import { startSmtpSink } from '../../dev/localServer/smtpSink.js';
 import { createLog } from '../../server/src/lib/log.js';
+import { getTimeAfter } from '../../server/src/lib/time.js';
 
 export const createRandomName = (prefix) => `${prefix}${randomBytes(6).toString('hex')}`;
 
@@ -49,6 +50,7 @@ export async function startTestServer(options) {
   const log = createLog({ level: 'debug', destination: { write: recordLogLine } });
   const server = await startInProcessServer(environment.env, log);
   server.context.settings.publicUrl = server.url;
+  const anonymous = createApiClient(server.url);
 
   function recordLogLine(line) {
     logLines.push(line);
@@ -59,7 +61,10 @@ export async function startTestServer(options) {
     ...server,
     logLines,
     relay: environment.relay,
-    anonymous: createApiClient(server.url),
+    anonymous,
+    requestSignIn: ({ companyCode, userId, password }) =>
+      anonymous.request('POST', '/auth/sign-in', { companyCode, userId, password }),
+    getTimeAfter: (durationMs) => getTimeAfter(server.context, durationMs).toISOString(),
     createCompany: (fields) => createTestCompany(server, fields),
     async close() {
       await server.close();
@@ -82,5 +87,6 @@ async function createTestCompany(server, fields) {
   });
   const addMember = (name, memberFields) =>
     company.addMember({ name, userId: createRandomName('user'), ...memberFields });
-  return { ...company, addMember };
+  const deactivateMember = ({ id }) => company.admin.patch(`/org/members/${id}`, { active: false });
+  return { ...company, addMember, deactivateMember };
 }

@@ -17,7 +17,7 @@ import { SECURE_MAIL_ROWS } from './rows/secureMail.js';
  * "EVENT type". Every field of `request` is optional:
  *
  * - `create(fixture)` makes the record that the request is about.
- * - `actor` names the rightful member of the fixture, by default `owner`.
+ * - `actor` names the authorized member of the fixture, by default `owner`.
  * - `params` (by default the record), `query`, `body`, `headers` and `fileText` are values, or
  *   functions of `{...fixture, record}`.
  * - `forged`, such a function, gives the parts in which the others send a wrong credential.

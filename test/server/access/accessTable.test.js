@@ -9,16 +9,16 @@ const COMPANY_EVENT_TYPES = ['approvalTemplate.changed', 'org.changed', 'reportF
 
 const server = await startAccessServer();
 const company = await server.createCompany();
-const foreignCompany = await server.createCompany({ password: company.admin.password });
+const otherCompany = await server.createCompany({ password: company.admin.password });
 const operations = listOperations(server);
 after(server.close);
 
 // They make no request while the rows run, so whatever reaches them has leaked.
-const bystanders = await Promise.all(
+const observers = await Promise.all(
   [
-    ["another company's administrator", foreignCompany.admin],
+    ["another company's administrator", otherCompany.admin],
     ["the company's administrator", company.admin],
-    ['a colleague', await company.addMember('Bystander')],
+    ['a colleague', await company.addMember('Observer')],
   ].map(async ([name, member]) => ({ name, member, ...(await openTestSocket(server, member)) })),
 );
 
@@ -39,10 +39,11 @@ for (const row of ACCESS_TABLE) {
     }
 
     const control = await sendRequest(server, actor, request);
-    assert.equal(control.status, 200, `rightful member: ${control.text}`);
-    assert.ok(control.text.includes(request.evidence ?? ''), `rightful member: ${control.text}`);
+    const message = `authorized member: ${control.text}`;
+    assert.equal(control.status, 200, message);
+    assert.ok(control.text.includes(request.expectedText ?? ''), message);
 
-    await company.admin.patch(`/org/members/${actor.id}`, { active: false });
+    await company.deactivateMember(actor);
     const formerMember = { ...actor, connection: null };
     await assertResponse('deactivated', formerMember, forgeRequest(), deactivatedStatus);
   });
@@ -58,7 +59,7 @@ for (const row of ACCESS_TABLE.filter(acceptsRecordId)) {
   });
 }
 
-for (const { name, member, frames, waitForEvent } of bystanders) {
+for (const { name, member, frames, waitForEvent } of observers) {
   test(`after all rows, ${name} has no count on Home`, async () => {
     assert.deepEqual(Object.values(await member.get('/home')).filter(Boolean), []);
   });
@@ -83,8 +84,8 @@ function acceptsRecordId({ title, operation }) {
 
 async function createCallers({ admin }) {
   return {
-    stranger: server.anonymous,
-    foreignAdmin: await foreignCompany.addMember('Foreign', { role: 'admin' }),
+    anonymous: server.anonymous,
+    otherAdmin: await otherCompany.addMember('Other', { role: 'admin' }),
     admin,
     colleague: await company.addMember('Colleague'),
   };
@@ -95,7 +96,7 @@ async function assertResponse(callerName, caller, request, expectedStatus) {
   const message = `${callerName} got status ${status}: ${text}`;
   assert.equal(status, expectedStatus, message);
 
-  const secrets = new Set([PRIVATE_MARKER, COMPANY_MARKER, request.evidence].filter(Boolean));
+  const secrets = new Set([PRIVATE_MARKER, COMPANY_MARKER, request.expectedText].filter(Boolean));
   if (['admin', 'colleague'].includes(callerName)) secrets.delete(COMPANY_MARKER);
   for (const secret of secrets) assert.ok(!text.includes(secret), message);
 }

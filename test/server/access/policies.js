@@ -1,32 +1,32 @@
 // A policy gives the HTTP status that each of these callers must get:
 //
-// - `stranger` has no session.
-// - `foreignAdmin` is the administrator of another company.
+// - `anonymous` has no session.
+// - `otherAdmin` is the administrator of another company.
 // - `admin` and `colleague` are in the record's company, and are not its readers.
-// - `deactivated` is the rightful member, after their deactivation.
+// - `deactivated` is the authorized member, after their deactivation.
 //
-// `evidence` is text that the rightful member's response must contain, to show that a list is not empty.
+// The authorized member's response must contain `expectedText`, to show that a list is not empty.
 
 /** In every private record. Digits, so that it also fits a number field and shows in a sum. */
 export const PRIVATE_MARKER = '739184620517';
 /** In every record that a whole company shares. */
 export const COMPANY_MARKER = 'companymarker';
 
-export const createPolicy = (foreignAdmin, colleague, evidence) => ({
-  statuses: { stranger: 401, foreignAdmin, admin: colleague, colleague, deactivated: 401 },
-  evidence,
+export const createPolicy = (otherAdmin, colleague, expectedText) => ({
+  statuses: { anonymous: 401, otherAdmin, admin: colleague, colleague, deactivated: 401 },
+  expectedText,
 });
 
-// The company's own administrator is the rightful member.
-export const createAdminPolicy = (foreignAdmin, evidence) => ({
-  statuses: { stranger: 401, foreignAdmin, colleague: 403, deactivated: 401 },
+// The company's own administrator is the authorized member.
+export const createAdminPolicy = (otherAdmin, expectedText) => ({
+  statuses: { anonymous: 401, otherAdmin, colleague: 403, deactivated: 401 },
   actor: 'admin',
-  evidence,
+  expectedText,
 });
 
 /** For a route that takes no session, so that having one changes nothing. */
 export const createPublicPolicy = (status) => ({
-  statuses: { ...createPolicy(status, status).statuses, stranger: status, deactivated: status },
+  statuses: { ...createPolicy(status, status).statuses, anonymous: status, deactivated: status },
 });
 
 export const PUBLIC = createPublicPolicy(200);

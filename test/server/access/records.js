@@ -7,8 +7,7 @@ import { COMPANY_MARKER, PRIVATE_MARKER } from './policies.js';
 
 export const FORM_FIELDS = [{ key: 'amount', label: 'Amount', type: 'number' }];
 
-export const getSendTime = ({ server }, hourCount = 1) =>
-  new Date(server.clock.now().getTime() + hourCount * HOUR_MS).toISOString();
+export const getSendTime = ({ server }, hourCount = 1) => server.getTimeAfter(hourCount * HOUR_MS);
 
 export const uploadFile = ({ owner }) =>
   owner.uploadFile({ name: `${PRIVATE_MARKER}.txt`, content: PRIVATE_MARKER });

@@ -5,7 +5,7 @@ import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
 import { COMPANY_MARKER } from './policies.js';
 
-const REQUEST_PARTS = ['params', 'query', 'body', 'headers', 'fileText', 'evidence'];
+const REQUEST_PARTS = ['params', 'query', 'body', 'headers', 'fileText', 'expectedText'];
 
 /** The rows about report duties need the morning of a working day. */
 export async function startAccessServer() {

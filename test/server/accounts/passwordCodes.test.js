@@ -110,7 +110,7 @@ test('code requests are limited alike for known and unknown logins', async () =>
 test('the request limit ends after an hour', async () => {
   const member = await addMemberWithRecoveryEmail();
   await repeatRequest(MAX_CODE_REQUESTS_PER_HOUR + 1, () => requestCode(member));
-  await server.setTime(server.clock.now().getTime() + HOUR_MS);
+  await server.setTime(server.getTimeAfter(HOUR_MS));
   assert.equal((await requestCode(member)).status, 200);
 });
 

@@ -10,8 +10,7 @@ const server = await startTestServer();
 const company = await server.createCompany();
 after(server.close);
 
-const addIdleHours = (hourCount) =>
-  server.clock.setTime(server.clock.now().getTime() + hourCount * HOUR_MS);
+const addIdleHours = (hourCount) => server.clock.setTime(server.getTimeAfter(hourCount * HOUR_MS));
 
 test('a session expires after 12 idle hours', async () => {
   const member = await company.addMember('Mina');
@@ -47,10 +46,9 @@ test('signing out ends the session and closes its socket', async () => {
 
 test('a password change signs out only the other devices', async () => {
   const member = await company.addMember('Mina');
-  const { companyCode, userId, password } = member;
-  const { token } = await server.anonymous.post('/auth/sign-in', { companyCode, userId, password });
+  const { token } = (await server.requestSignIn(member)).body;
   await member.post('/auth/password', {
-    currentPassword: password,
+    currentPassword: member.password,
     newPassword: createRandomName('new-'),
   });
   assert.equal((await member.request('GET', '/me')).status, 200);

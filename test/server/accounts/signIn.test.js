@@ -8,13 +8,13 @@ const server = await startTestServer();
 const company = await server.createCompany();
 after(server.close);
 
-const requestSignIn = ({ companyCode, userId, password }) =>
-  server.anonymous.request('POST', '/auth/sign-in', { companyCode, userId, password });
-
 async function failSignIn(login, attemptCount) {
   const responses = [];
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    const { status, body } = await requestSignIn({ ...login, password: createRandomName('wrong') });
+    const { status, body } = await server.requestSignIn({
+      ...login,
+      password: createRandomName('wrong'),
+    });
     responses.push({ status, body });
   }
   return responses;
@@ -24,13 +24,16 @@ const getStatuses = (responses) => responses.map((response) => response.status);
 
 test('correct credentials in any letter case return the member', async () => {
   const member = await company.addMember('Mina');
-  const { body } = await requestSignIn({ ...member, userId: ` ${member.userId.toUpperCase()}` });
+  const { body } = await server.requestSignIn({
+    ...member,
+    userId: ` ${member.userId.toUpperCase()}`,
+  });
   assert.equal(body.member.id, member.id);
   assert.equal(body.member.passwordHash, undefined);
 });
 
 test('the database does not hold the session token', async () => {
-  const { body } = await requestSignIn(await company.addMember('Mina'));
+  const { body } = await server.requestSignIn(await company.addMember('Mina'));
   const sessions = await server.context.db.queryRows(sql`SELECT * FROM sessions`);
   assert.equal(JSON.stringify(sessions).includes(body.token), false);
 });
@@ -45,9 +48,9 @@ test('a lock refuses the correct password for 15 minutes', async () => {
   const member = await company.addMember('Mina');
   await failSignIn(member, 5);
   await server.advanceTime(14 * MINUTE_MS);
-  assert.equal((await requestSignIn(member)).status, 423);
+  assert.equal((await server.requestSignIn(member)).status, 423);
   await server.advanceTime(MINUTE_MS);
-  assert.equal((await requestSignIn(member)).status, 200);
+  assert.equal((await server.requestSignIn(member)).status, 200);
 });
 
 test('failures older than 10 minutes do not count', async () => {
@@ -64,7 +67,7 @@ test('an unknown user or company answers like a known one', async () => {
   assert.deepEqual(await failSignIn({ ...member, companyCode: 'nowhere' }, 6), expected);
 });
 
-test('parallel guesses cannot outrun the lock', async () => {
+test('parallel guesses cannot bypass the lockout', async () => {
   const member = await company.addMember('Mina');
   const responses = await Promise.all(Array.from({ length: 30 }, () => failSignIn(member, 1)));
   assert.equal(getStatuses(responses.flat()).filter((status) => status === 401).length, 4);

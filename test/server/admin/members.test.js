@@ -16,13 +16,11 @@ function createMemberInput(fields) {
   return { userId, name: 'Mina', email: `${userId}@${company.domain}`, ...fields };
 }
 
-const signIn = ({ userId, password }) =>
-  server.anonymous.post('/auth/sign-in', { companyCode: company.code, userId, password });
-
 test('a first password must be changed before anything else works', async () => {
   const input = createMemberInput({ password: createRandomName('first') });
   await admin.post('/org/members', input);
-  const client = createApiClient(server.url, (await signIn(input)).token);
+  const { body } = await server.requestSignIn({ ...input, companyCode: company.code });
+  const client = createApiClient(server.url, body.token);
   await assert.rejects(client.get('/org'), { status: 403, code: 'password_change_required' });
 });
 

@@ -15,9 +15,6 @@ const company = await server.createCompany();
 const { admin } = company;
 after(server.close);
 
-const signIn = ({ companyCode, userId, password }) =>
-  server.anonymous.request('POST', '/auth/sign-in', { companyCode, userId, password });
-
 const getLastAuditText = async () => (await admin.get('/company/audit-log')).items[0].text;
 
 test('every Admin route refuses an employee', async () => {
@@ -45,7 +42,7 @@ for (const { changes, auditText } of RESETS) {
     await admin.patch(`/org/members/${member.id}`, changes);
     assert.equal(await getLastAuditText(), auditText);
     await assert.rejects(member.get('/me'), { status: 401 });
-    const { body } = await signIn({ ...member, ...changes });
+    const { body } = await server.requestSignIn({ ...member, ...changes });
     assert.equal(body.member.credentialResets[0].actorName, 'Ada Admin');
   });
 }
@@ -53,11 +50,11 @@ for (const { changes, auditText } of RESETS) {
 test('an administrator lifts a sign-in lock', async () => {
   const member = await company.addMember('Mina');
   for (let count = 0; count < LOCKOUT_FAILURE_COUNT; count += 1) {
-    await signIn({ ...member, password: createRandomName('wrong') });
+    await server.requestSignIn({ ...member, password: createRandomName('wrong') });
   }
   assert.ok((await admin.get(`/org/members/${member.id}`)).lockedUntil);
   await admin.post(`/org/members/${member.id}/unlock`);
-  assert.equal((await signIn(member)).status, 200);
+  assert.equal((await server.requestSignIn(member)).status, 200);
 });
 
 test("the audit log holds no other company's entries", async () => {

@@ -76,7 +76,7 @@ test('a unit with an active member is not deleted', async () => {
 test('a unit with only deactivated members is deleted', async () => {
   const { parent, children } = await addUnitWithChildren(['Closed']);
   const member = await company.addMember('Mina', { unitId: children[0].id });
-  await admin.patch(`/org/members/${member.id}`, { active: false });
+  await company.deactivateMember(member);
   await admin.delete(`/org/units/${children[0].id}`);
   assert.deepEqual(await listChildNames(parent), []);
 });

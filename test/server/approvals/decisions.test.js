@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { createApprovalFixture, decideApproval } from '../../support/approvals.js';
+import { listNotifications } from '../../support/notifications.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
@@ -9,8 +10,6 @@ const company = await server.createCompany();
 after(server.close);
 
 const getStates = (approval) => [approval.state, approval.line.map((step) => step.state)];
-const listNotifications = async (member) => (await member.get('/notifications')).items;
-const deactivateMember = ({ id }) => company.admin.patch(`/org/members/${id}`, { active: false });
 const getStatuses = (responses) => responses.map((response) => response.status).sort();
 
 test('submitting makes the first step current', async () => {
@@ -149,7 +148,7 @@ test('resubmitting and withdrawing does not let the author delete decisions', as
 test('deactivating an approver who has yet to decide returns the document', async () => {
   const { author, secondApprover, submitApproval } = await createApprovalFixture(company);
   const { id } = await submitApproval();
-  await deactivateMember(secondApprover);
+  await company.deactivateMember(secondApprover);
   const approval = await author.get(`/approvals/${id}`);
   assert.deepEqual(getStates(approval), ['returned', ['waiting', 'returned']]);
   assert.match((await listNotifications(author))[0].text, /^Grace Han is no longer active/);
@@ -159,7 +158,7 @@ test('in a fixed line, only the deactivated step can be replaced', async () => {
   const fixture = await createApprovalFixture(company);
   const substitute = await company.addMember('Oliver Bae');
   const { id } = await fixture.submitApproval();
-  await deactivateMember(fixture.secondApprover);
+  await company.deactivateMember(fixture.secondApprover);
   const { version } = await fixture.author.get(`/approvals/${id}`);
   const resubmitApproval = (line) => fixture.submitApproval({ id, version, line });
 
@@ -173,6 +172,6 @@ test('in a fixed line, only the deactivated step can be replaced', async () => {
 test('an approval already given stands when its approver is deactivated', async () => {
   const { author, firstApprover, submitApproval } = await createApprovalFixture(company);
   const { id } = await decideApproval(firstApprover, await submitApproval(), 'approve');
-  await deactivateMember(firstApprover);
+  await company.deactivateMember(firstApprover);
   assert.equal((await author.get(`/approvals/${id}`)).state, 'pending');
 });

@@ -121,7 +121,7 @@ test('mail and documents page together under To approve, newest first', async ()
     });
   const expectedIds = [];
   for (const submitItem of [submitMail, submitApproval, submitMail, submitMail, submitApproval]) {
-    await server.setTime(server.clock.now().getTime() + SECOND_MS);
+    await server.setTime(server.getTimeAfter(SECOND_MS));
     expectedIds.unshift((await submitItem()).id);
   }
 

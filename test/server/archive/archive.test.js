@@ -104,7 +104,7 @@ test('unsharing removes the file, the list row, the search result and the notifi
 
 test('a deactivated colleague on the list does not block further sharing', async () => {
   const { owner, colleague, path } = await createSharedItem();
-  await company.admin.patch(`/org/members/${colleague.id}`, { active: false });
+  await company.deactivateMember(colleague);
   await owner.patch(path, { sharedWith: [colleague.id, company.admin.id] });
   assert.equal((await company.admin.get(path)).title, 'lease.txt');
 });

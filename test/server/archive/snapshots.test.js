@@ -48,7 +48,7 @@ for (const [sourceModule, createSource] of Object.entries(SOURCE_CREATORS)) {
   });
 }
 
-test('a snapshot and its attachment outlive a mail that everyone deleted', async () => {
+test('a snapshot and its attachment remain after everyone has deleted the mail', async () => {
   const file = await author.uploadFile({ name: 'lease.txt', content: 'Clause 1' });
   const mail = await sendMail({ attachmentIds: [file.id] });
   const item = await fileSource(reader, 'mail', mail);

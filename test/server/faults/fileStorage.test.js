@@ -8,12 +8,12 @@ import {
   UNATTACHED_FILE_LIFETIME_MS,
 } from '@intray/rules/limits.js';
 import { startServerProcess } from '../../../dev/localServer/serverProcess.js';
-import { buildRawMessage, createInbox } from '../../support/incomingMail.js';
+import { buildRawMessage, createInbox, sendUnfinishedMessage } from '../../support/incomingMail.js';
 import { createMailFixture, parseLastRelayedMessage } from '../../support/mail.js';
+import { countStoredFiles } from '../../support/storedFiles.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { buildUploadRequest, sendRawRequest, sendUnfinishedMessage } from './rawClients.js';
-import { countStoredFiles } from './storedFiles.js';
+import { buildUploadRequest, sendRawRequest } from './rawClients.js';
 
 const STORAGE_ERROR = { status: 503, code: 'storage_unavailable', message: /file storage/ };
 

@@ -1,9 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { PassThrough } from 'node:stream';
 import { promisify } from 'node:util';
-import { openSmtpClient } from '../../../dev/localServer/smtpClient.js';
-import { buildRawMessage, OUTSIDE_SENDER } from '../../support/incomingMail.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 export const buildUploadRequest = (sizeBytes) => ({
@@ -37,14 +34,4 @@ export async function sendRawRequest(server, member, request, sentBytes) {
     readStatus: async () => Number(String(await waitUntil(() => socket.read())).split(' ')[1]),
     close: () => socket.destroy(),
   };
-}
-
-/** Sends the start of a message to `member` by SMTP and never its end. Returns the client. */
-export async function sendUnfinishedMessage(server, member) {
-  const client = await openSmtpClient(server.smtpPort);
-  const raw = new PassThrough();
-  raw.write(buildRawMessage('The first half'));
-  // This rejects when the caller closes the client.
-  client.sendMessage({ from: OUTSIDE_SENDER, to: member.email, raw }).catch(() => {});
-  return client;
 }

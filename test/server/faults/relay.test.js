@@ -6,7 +6,7 @@ import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 // More than a process has job workers or database connections.
-const STUCK_MAIL_COUNT = 20;
+const BLOCKED_MAIL_COUNT = 20;
 
 const unansweredSenders = new Set();
 const hungSenders = [];
@@ -59,8 +59,8 @@ test('a mail leaves once when the relay answers again', async (t) => {
   assert.equal(listRelayedMessages(server, outsider).length, 1);
 });
 
-test('a relay that hangs does not hold up timed mail between members', async (t) => {
-  const { recipient, submitMail } = await submitToHungRelay(t, STUCK_MAIL_COUNT);
+test('a relay that hangs does not delay timed mail between members', async (t) => {
+  const { recipient, submitMail } = await submitToHungRelay(t, BLOCKED_MAIL_COUNT);
   const mail = await submitMail({ holdSeconds: 1 });
   assert.equal(await waitUntil(async () => (await listMailIds(recipient))[0]), mail.id);
 });

@@ -8,12 +8,12 @@ import {
 } from '@intray/rules/limits.js';
 import sql from 'sql-template-tag';
 import { runTransaction } from '../../../server/src/lib/transactions.js';
-import { buildRawMessage, createInbox } from '../../support/incomingMail.js';
+import { buildRawMessage, createInbox, sendUnfinishedMessage } from '../../support/incomingMail.js';
+import { countStoredFiles } from '../../support/storedFiles.js';
 import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { buildUploadRequest, sendRawRequest, sendUnfinishedMessage } from './rawClients.js';
-import { countStoredFiles } from './storedFiles.js';
+import { buildUploadRequest, sendRawRequest } from './rawClients.js';
 
 // More than a process has database connections or I/O threads.
 const STALLED_CLIENT_COUNT = 20;

@@ -1,21 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DAY_MS, MAX_FILE_BYTES } from '@intray/rules/limits.js';
-import sql from 'sql-template-tag';
+import { getStoredFile } from '../../support/storedFiles.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
 const company = await server.createCompany();
 const uploader = await company.addMember('Mina');
 after(server.close);
-
-async function getStoredFile(fileId) {
-  const row = await server.context.db.queryRow(sql`SELECT * FROM files WHERE id = ${fileId}`);
-  return { row, path: join(server.env.FILES_DIR, row.storageKey.slice(0, 2), row.storageKey) };
-}
 
 test('a file of exactly 25 MB downloads unchanged', async () => {
   const content = randomBytes(MAX_FILE_BYTES);
@@ -43,14 +37,14 @@ test('a decomposed Hangul file name is stored composed', async () => {
 
 test('neither the bytes nor the name are stored in plain text', async () => {
   const file = await uploader.uploadFile({ name: 'marker-name.txt', content: 'marker-content' });
-  const { row, path } = await getStoredFile(file.id);
+  const { row, path } = await getStoredFile(server, file.id);
   assert.equal((await readFile(path)).includes('marker'), false);
   assert.equal(row.sealedName.includes('marker'), false);
 });
 
 test('a file that was altered on disk does not download', async () => {
   const file = await uploader.uploadFile({ name: 'a.txt', content: 'original' });
-  await writeFile((await getStoredFile(file.id)).path, 'tampered');
+  await writeFile((await getStoredFile(server, file.id)).path, 'tampered');
   await assert.rejects(uploader.get(`/files/${file.id}`));
 });
 
@@ -61,7 +55,7 @@ test("an administrator cannot fetch a member's upload", async () => {
 
 test('an upload that stays unattached for a week is deleted', async () => {
   const file = await uploader.uploadFile({ name: 'a.txt', content: 'forgotten' });
-  const { path } = await getStoredFile(file.id);
+  const { path } = await getStoredFile(server, file.id);
   await server.advanceTime(7 * DAY_MS + 1);
   await assert.rejects(uploader.get(`/files/${file.id}`), { status: 404 });
   await assert.rejects(readFile(path), { code: 'ENOENT' });

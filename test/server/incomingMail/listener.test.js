@@ -38,7 +38,7 @@ test('an unknown recipient is refused, and the known one still gets the mail', a
 
 test('mail for a deactivated member is refused', async () => {
   const { member, sendRaw } = await createInbox(server, company);
-  await company.admin.patch(`/org/members/${member.id}`, { active: false });
+  await company.deactivateMember(member);
   await assert.rejects(sendRaw(buildRawMessage('Hello')), { responseCode: 550 });
 });
 

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import { PassThrough } from 'node:stream';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
-import { findFreePort } from '../../../dev/localServer/ports.js';
 import { startServerProcess } from '../../../dev/localServer/serverProcess.js';
-import { openSmtpClient, sendRawMessage } from '../../../dev/localServer/smtpClient.js';
+import { sendRawMessage } from '../../../dev/localServer/smtpClient.js';
 import { runTransaction } from '../../../server/src/lib/transactions.js';
-import { buildRawMessage, createInbox, OUTSIDE_SENDER } from '../../support/incomingMail.js';
+import {
+  buildRawMessage,
+  createInbox,
+  OUTSIDE_SENDER,
+  sendUnfinishedMessage,
+} from '../../support/incomingMail.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -57,10 +60,7 @@ test('a repeat reaches only the recipient who is new', async () => {
 test('a message that is cut off by a disconnect is not delivered', async (t) => {
   const { member, countMail } = await createInbox(server, company);
   const { mock: writeMock } = t.mock.method(server.context.fileStore, 'writeFile');
-  const raw = new PassThrough();
-  raw.write(buildRawMessage('Ten ba'));
-  const client = await openSmtpClient(server.smtpPort);
-  client.sendMessage({ from: OUTSIDE_SENDER, to: member.email, raw }).catch(() => {});
+  const client = await sendUnfinishedMessage(server, member);
 
   const writeCall = await waitUntil(() => writeMock.calls[0]);
   client.close();
@@ -71,13 +71,13 @@ test('a message that is cut off by a disconnect is not delivered', async (t) => 
 test('a message sent again after a kill -9 before its commit is stored once', async (t) => {
   const { member, sendRaw, countMail } = await createInbox(server, company);
   const raw = buildRawMessage('Ten bags');
-  const port = await findFreePort();
-  const serverProcess = await startServerProcess({ ...server.env, INBOUND_SMTP_PORT: port });
+  const serverProcess = await startServerProcess({ ...server.env, INBOUND_SMTP_PORT: '0' });
   t.after(() => serverProcess.stop());
 
   await runTransaction(server.context, async (tx) => {
     await tx.db.execute(sql`LOCK TABLE mail_contents`);
-    const delivery = sendRawMessage(port, { from: OUTSIDE_SENDER, to: member.email, raw });
+    const message = { from: OUTSIDE_SENDER, to: member.email, raw };
+    const delivery = sendRawMessage(serverProcess.smtpPort, message);
     await waitUntil(() =>
       tx.db.queryRow(sql`
         SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`),

@@ -59,11 +59,11 @@ test('an address whose members are all deactivated refuses mail', async () => {
 });
 
 test('the address of a member who has left can go to their successor', async () => {
-  const leaver = await createInbox(server, company);
+  const predecessor = await createInbox(server, company);
   const successor = await createInbox(server, company);
-  await admin.patch(`/org/members/${leaver.member.id}`, { active: false });
-  await createAddress({ address: leaver.member.email, memberIds: [successor.member.id] });
-  await leaver.sendRaw(buildRawMessage('Hello'));
+  await company.deactivateMember(predecessor.member);
+  await createAddress({ address: predecessor.member.email, memberIds: [successor.member.id] });
+  await predecessor.sendRaw(buildRawMessage('Hello'));
   assert.equal(await successor.countMail(), 1);
 });
 

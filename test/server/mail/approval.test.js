@@ -123,9 +123,9 @@ test('nobody but the approver decides', async () => {
 
 test('the approver must be another active member of the company', async () => {
   const { company, sender, approver, submitMail } = await createMailFixture(server);
-  const { admin: stranger } = await server.createCompany();
-  await company.admin.patch(`/org/members/${approver.id}`, { active: false });
-  for (const { id: approverId } of [sender, approver, stranger]) {
+  const { admin: otherAdmin } = await server.createCompany();
+  await company.deactivateMember(approver);
+  for (const { id: approverId } of [sender, approver, otherAdmin]) {
     await assert.rejects(submitMail({ approverId }), { status: 400 });
   }
 });
@@ -152,7 +152,7 @@ for (const action of ['send-now', 'reschedule']) {
 
 test('deactivating the approver returns waiting mail with the reason', async () => {
   const { company, approver, mail, reloadMail } = await createAwaitingFixture();
-  await company.admin.patch(`/org/members/${approver.id}`, { active: false });
+  await company.deactivateMember(approver);
   const { state, returnReason } = await reloadMail(mail);
   assert.equal(state, 'draft');
   assert.match(returnReason, /approver/);

@@ -7,13 +7,13 @@ import { startTestServer } from '../../support/testServer.js';
 const server = await startTestServer();
 after(server.close);
 
-const nameApprover = (company, approver) =>
+const setPolicyApprover = (company, approver) =>
   company.admin.patch('/company', { externalMailApproverIds: [approver.id] });
 
 test("an approval stands after the company's approver is deactivated", async () => {
   const fixture = await createMailFixture(server);
   const { company, approver, outsider } = fixture;
-  await nameApprover(company, approver);
+  await setPolicyApprover(company, approver);
   const fields = {
     to: [outsider],
     approverId: approver.id,
@@ -21,14 +21,14 @@ test("an approval stands after the company's approver is deactivated", async () 
   };
   const mail = await fixture.submitMail(fields);
   await fixture.decideMail(mail, 'approve');
-  await company.admin.patch(`/org/members/${approver.id}`, { active: false });
+  await company.deactivateMember(approver);
   await server.advanceTime(HOUR_MS);
   assert.equal((await fixture.reloadMail(mail)).state, 'sent');
 });
 
 test('with approvers named, outside mail needs one of them', async () => {
   const { company, recipient, approver, outsider, submitMail } = await createMailFixture(server);
-  await nameApprover(company, approver);
+  await setPolicyApprover(company, approver);
   const { id: insideMailId } = await submitMail();
   const attempts = [
     { bcc: [outsider] },
@@ -47,6 +47,6 @@ test('naming approvers stops outside mail that was scheduled without one', async
     to: [fixture.outsider],
     scheduledAt: fixture.getTimeAfter(HOUR_MS),
   });
-  await nameApprover(fixture.company, fixture.approver);
+  await setPolicyApprover(fixture.company, fixture.approver);
   assert.equal((await fixture.reloadMail(mail)).state, 'draft');
 });

@@ -19,16 +19,16 @@ test('a conversation is one row, which shows its newest mail', async () => {
 });
 
 test('someone added by a reply does not see the earlier mail', async () => {
-  const { approver: newcomer, submitMail } = await createMailFixture(server);
+  const { approver: addedRecipient, submitMail } = await createMailFixture(server);
   const first = await submitMail();
-  const reply = await submitMail({ replyToId: first.id, cc: [newcomer.email] });
-  assert.deepEqual(await listConversationIds(newcomer, reply), [reply.id]);
+  const reply = await submitMail({ replyToId: first.id, cc: [addedRecipient.email] });
+  assert.deepEqual(await listConversationIds(addedRecipient, reply), [reply.id]);
 });
 
 test('a reply to hidden mail starts a conversation of its own', async () => {
-  const { recipient, approver: stranger, submitMail } = await createMailFixture(server);
+  const { recipient, approver: colleague, submitMail } = await createMailFixture(server);
   const first = await submitMail();
-  const reply = await stranger.post('/mail', { to: [recipient.email], replyToId: first.id });
+  const reply = await colleague.post('/mail', { to: [recipient.email], replyToId: first.id });
   assert.deepEqual(await listConversationIds(recipient, reply), [reply.id]);
 });
 
@@ -59,7 +59,7 @@ test('a reply to an outsider has the threading headers', async () => {
   assert.equal(message.references, '<1@cafe> <2@cafe>');
 });
 
-test('an answer that overtakes the first mail still joins it', async () => {
+test('a reply that arrives before the first mail still joins it', async () => {
   const { receiveMail } = await createMailFixture(server);
   const answer = await receiveMail({ inReplyTo: '<1@cafe>' });
   const first = await receiveMail({ messageId: '<1@cafe>' });

@@ -95,7 +95,7 @@ test('a repeated autosave keeps the version', async () => {
   assert.equal((await saveDraft(id)).version, version);
 });
 
-test('a late autosave does not bring back a discarded draft', async () => {
+test('a late autosave does not restore a discarded draft', async () => {
   const { id, version } = await saveDraft(randomUUID());
   await sender.delete(`/mail/${id}`);
   await assert.rejects(saveDraft(id, { version }), { status: 409 });
@@ -123,7 +123,7 @@ test('a second submit with another password is refused, not dropped', async () =
   await assert.rejects(submitMail({ id, secure: true, password: `${password}!` }), { status: 409 });
 });
 
-test('a late repeat of a submit does not revive a cancelled mail', async () => {
+test('a late repeat of a submit does not resubmit a cancelled mail', async () => {
   const request = { id: randomUUID(), holdSeconds: 60 };
   await submitMail(request);
   await sender.post(`/mail/${request.id}/cancel`);

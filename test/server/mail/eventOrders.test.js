@@ -58,7 +58,7 @@ function createEvents(id, outsider, { secure, timing, needsApproval }) {
   });
   const postAction = (member, action, body) =>
     member.request('POST', `/mail/${id}/${action}`, body);
-  const decide = (action, version) =>
+  const postDecision = (action, version) =>
     postAction(approver, 'act', { action, version, comment: 'Seen' });
 
   return {
@@ -69,9 +69,9 @@ function createEvents(id, outsider, { secure, timing, needsApproval }) {
     repeatSubmit: () => sender.request('POST', '/mail', submittedBodies[0]),
     autosave: (version) => sender.request('PUT', `/mail/${id}`, buildFields(version)),
     cancel: () => postAction(sender, 'cancel'),
-    approve: (version) => decide('approve', version),
-    approveFirstVersion: () => decide('approve', 1),
-    reject: (version) => decide('reject', version),
+    approve: (version) => postDecision('approve', version),
+    approveFirstVersion: () => postDecision('approve', 1),
+    reject: (version) => postDecision('reject', version),
     sendNow: () => postAction(sender, 'send-now'),
     reschedule: () => postAction(sender, 'reschedule', { scheduledAt: getTimeAfter(HOUR_MS) }),
     advanceTime: () => server.advanceTime(2 * HOUR_MS).then(() => ({ status: 200 })),

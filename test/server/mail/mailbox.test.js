@@ -83,14 +83,14 @@ test('the text filter leaves out mail that has only the parts of a word', async 
   assert.deepEqual(await listMailIds(recipient, 'inbox', 'q=ithe'), []);
 });
 
-test('a queued change to a conversation spares mail that arrived since', async () => {
+test('a queued change to a conversation skips mail that arrived since', async () => {
   const { recipient, submitMail, second } = await createConversationFixture();
   const third = await submitMail({ replyToId: second.id });
   await moveMail(recipient, second, 'trash', { threadFolder: 'inbox' });
   assert.deepEqual(await listMailIds(recipient), [third.id]);
 });
 
-test('Undo brings back only what its move moved', async () => {
+test('Undo restores only what its move moved', async () => {
   const { recipient, first, second } = await createConversationFixture();
   const moveId = randomUUID();
   await moveMail(recipient, first, 'trash');

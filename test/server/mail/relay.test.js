@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@intray/rules/limits.js';
-import sql from 'sql-template-tag';
 import { startSmtpSink } from '../../../dev/localServer/smtpSink.js';
 import { createSmtpMailer } from '../../../server/src/adapters/smtpMailer.js';
 import {
@@ -13,18 +11,19 @@ import {
   listRelayedMessages,
   parseLastRelayedMessage,
 } from '../../support/mail.js';
+import { getStoredFile } from '../../support/storedFiles.js';
 import { startTestServer } from '../../support/testServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const replyCodesByAddress = new Map();
 const createSmtpError = (responseCode) => Object.assign(new Error('Not today'), { responseCode });
 
-function answerAddress({ address }, session, done) {
+function handleAddress({ address }, session, done) {
   done(replyCodesByAddress.has(address) ? createSmtpError(replyCodesByAddress.get(address)) : null);
 }
 
 const server = await startTestServer({
-  relayHandlers: { onMailFrom: answerAddress, onRcptTo: answerAddress },
+  relayHandlers: { onMailFrom: handleAddress, onRcptTo: handleAddress },
 });
 after(server.close);
 
@@ -112,13 +111,13 @@ test('a relay that demands a login does not fail the mail', async () => {
   assert.deepEqual(listStates(await reloadMail(mail)), ['waiting']);
 });
 
-test('with the relay down, members have the mail and outsiders get it later', async (testContext) => {
+test('with the relay down, members have the mail and outsiders get it later', async (t) => {
   const { outsider, submitMail, reloadMail } = await createMailFixture(server);
-  await disconnectRelay(testContext);
+  await disconnectRelay(t);
   const mail = await submitMail({ cc: [outsider] });
   await server.runDueJobs();
   assert.deepEqual(listStates(await reloadMail(mail)), ['delivered', 'waiting']);
-  testContext.mock.restoreAll();
+  t.mock.restoreAll();
   await server.advanceTime(MINUTE_MS);
   assert.equal(countCopies(outsider), 1);
 });
@@ -155,17 +154,14 @@ test("a link's period starts when the relay takes the notice", async () => {
 test('a mail whose file is damaged on disk does not leave', async () => {
   const { sender, outsider, submitMail, reloadMail } = await createMailFixture(server);
   const file = await sender.uploadFile({ name: 'a.txt', content: 'original' });
-  const { storageKey } = await server.context.db.queryRow(
-    sql`SELECT * FROM files WHERE id = ${file.id}`,
-  );
-  await writeFile(join(server.env.FILES_DIR, storageKey.slice(0, 2), storageKey), 'damaged');
+  await writeFile((await getStoredFile(server, file.id)).path, 'damaged');
   const mail = await submitMail({ to: [outsider], attachmentIds: [file.id] });
   await server.runDueJobs();
   assert.equal(countCopies(outsider), 0);
   assert.deepEqual(listStates(await reloadMail(mail)), ['waiting']);
 });
 
-test('the deadline ends the connection to a relay that hangs', async (testContext) => {
+test('the deadline ends the connection to a relay that hangs', async (t) => {
   const deadline = new AbortController();
   let isClosed = false;
   const relay = await startSmtpSink({
@@ -174,7 +170,7 @@ test('the deadline ends the connection to a relay that hangs', async (testContex
       isClosed = true;
     },
   });
-  testContext.after(relay.close);
+  t.after(relay.close);
   const message = { from: 'a@one.example', to: 'b@two.example', signal: deadline.signal };
   await assert.rejects(createSmtpMailer(relay.url).sendMessage(message));
   await waitUntil(() => isClosed);

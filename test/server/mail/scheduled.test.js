@@ -46,7 +46,7 @@ test('Undo during the hold stops the mail', async () => {
   assert.deepEqual(await listMailIds(sender, 'drafts'), [id]);
 });
 
-test('files, options and the password survive repeated edits', async () => {
+test('files, options and the password are kept across repeated edits', async () => {
   const { sender, recipient, password, submitMail, getTimeAfter } = await createMailFixture(server);
   const file = await sender.uploadFile({ name: 'a.txt', content: 'a' });
   const options = { secure: true, password, hint: 'Ask me', scheduledAt: getTimeAfter(HOUR_MS) };
@@ -103,7 +103,7 @@ test('mail over 24 hours late goes back to Drafts, and its sender is told', asyn
 
 test('the mail of a deactivated sender does not leave', async () => {
   const { company, sender, recipient } = await createScheduledFixture();
-  await company.admin.patch(`/org/members/${sender.id}`, { active: false });
+  await company.deactivateMember(sender);
   await server.advanceTime(HOUR_MS);
   assert.deepEqual(await listMailIds(recipient), []);
 });
@@ -130,7 +130,7 @@ test('release checks the policy again', async () => {
 
 test('a recipient deactivated in the meantime fails, and Retry reaches them once they are back', async () => {
   const { company, sender, recipient, mail, reloadMail } = await createScheduledFixture();
-  await company.admin.patch(`/org/members/${recipient.id}`, { active: false });
+  await company.deactivateMember(recipient);
   await server.advanceTime(HOUR_MS);
   assert.equal((await reloadMail(mail)).state, 'failed');
   await company.admin.patch(`/org/members/${recipient.id}`, { active: true });

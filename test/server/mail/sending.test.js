@@ -12,7 +12,7 @@ import { openTestSocket } from '../../support/testSocket.js';
 const server = await startTestServer();
 after(server.close);
 
-const searchIds = async (member, query) =>
+const listSearchResultIds = async (member, query) =>
   (await member.get(`/search?q=${encodeURIComponent(query)}`)).items.map((item) => item.sourceId);
 
 test('a colleague reads the text as typed and opens the file', async () => {
@@ -41,9 +41,9 @@ test('a mail and its file are missing foreveryone but its readers', async () => 
   const otherCompany = await server.createCompany();
   const file = await sender.uploadFile({ name: 'a.txt', content: 'a' });
   const { id } = await submitMail({ attachmentIds: [file.id] });
-  for (const stranger of [approver, company.admin, otherCompany.admin]) {
+  for (const member of [approver, company.admin, otherCompany.admin]) {
     for (const path of [`/mail/${id}`, `/mail/${id}/conversation`, `/files/${file.id}`]) {
-      await assert.rejects(stranger.get(path), { status: 404 });
+      await assert.rejects(member.get(path), { status: 404 });
     }
   }
 });
@@ -55,7 +55,7 @@ test('Bcc is hidden from the other recipients, in search too', async () => {
   assert.deepEqual(await listMailIds(hiddenRecipient), [id]);
   assert.ok(!JSON.stringify(await recipient.get(`/mail/${id}`)).includes(hiddenRecipient.email));
   assert.equal((await listMail(recipient))[0].recipientCount, 1);
-  assert.deepEqual(await searchIds(recipient, hiddenRecipient.email), []);
+  assert.deepEqual(await listSearchResultIds(recipient, hiddenRecipient.email), []);
 });
 
 test('a member in both To and Cc gets one copy', async () => {
@@ -95,10 +95,10 @@ for (const field of ['to', 'cc', 'bcc']) {
 
 test('another company on the same server is outside', async () => {
   const { submitMail } = await createMailFixture(server);
-  const { admin: stranger } = await server.createCompany();
-  const mail = await submitMail({ to: [stranger.email] });
+  const { admin: otherAdmin } = await server.createCompany();
+  const mail = await submitMail({ to: [otherAdmin.email] });
   assert.equal(mail.deliveries[0].state, 'waiting');
-  assert.deepEqual(await listMailIds(stranger), []);
+  assert.deepEqual(await listMailIds(otherAdmin), []);
 });
 
 test("a colleague's file cannot be attached", async () => {
@@ -124,7 +124,7 @@ test('search finds mail by subject, body, sender and file name', async () => {
   const file = await sender.uploadFile({ name: 'cupping-notes.txt', content: 'a' });
   const { id } = await submitMail({ body: '새 원두가 도착했습니다', attachmentIds: [file.id] });
   for (const query of ['rice li', '원두', 'mina', 'cupping']) {
-    assert.deepEqual(await searchIds(recipient, query), [id], query);
+    assert.deepEqual(await listSearchResultIds(recipient, query), [id], query);
   }
 });
 
@@ -136,7 +136,7 @@ test('the sender sees when a member has read the mail', async () => {
   assert.equal((await reloadMail(mail)).deliveries[0].state, 'read');
 });
 
-test('a recall leaves no trace with a member who has not read the mail', async () => {
+test('a recall removes all records of the mail for a member who has not read it', async () => {
   const { sender, recipient, submitMail } = await createMailFixture(server);
   const { id } = await submitMail();
   const mail = await sender.post(`/mail/${id}/recall`);
@@ -144,7 +144,7 @@ test('a recall leaves no trace with a member who has not read the mail', async (
   await assert.rejects(recipient.get(`/mail/${id}`), { status: 404 });
   assert.deepEqual(await listMailIds(recipient), []);
   assert.deepEqual(await listMailNotifications(recipient), []);
-  assert.deepEqual(await searchIds(recipient, 'price'), []);
+  assert.deepEqual(await listSearchResultIds(recipient, 'price'), []);
 });
 
 test('mail that was read and marked unread again is not recalled', async () => {

@@ -16,7 +16,7 @@ const MAIL_COUNT = 20;
 const server = await startTestServer();
 after(server.close);
 
-test('two server processes send each scheduled mail once', async (testContext) => {
+test('two server processes send each scheduled mail once', async (t) => {
   const { recipient, outsider, submitMail } = await createMailFixture(server);
   const scheduledAt = new Date().toISOString();
   await server.setTime(Date.now() - HOUR_MS);
@@ -25,7 +25,7 @@ test('two server processes send each scheduled mail once', async (testContext) =
 
   const processes = await Promise.all([1, 2].map(() => startServerProcess(server.env)));
   const stopProcesses = () => Promise.all(processes.map(({ stop }) => stop()));
-  testContext.after(stopProcesses);
+  t.after(stopProcesses);
   await waitUntil(() => listRelayedMessages(server, outsider).length >= MAIL_COUNT);
   await stopProcesses();
 

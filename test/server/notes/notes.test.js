@@ -8,7 +8,6 @@ const server = await startTestServer();
 const company = await server.createCompany();
 after(server.close);
 
-const getInstantAfter = (delayMs) => new Date(server.clock.now().getTime() + delayMs).toISOString();
 const listNotes = async (member, folder) => (await member.get(`/notes?folder=${folder}`)).items;
 
 async function createNoteFixture() {
@@ -17,7 +16,7 @@ async function createNoteFixture() {
   const sendNote = (input) =>
     sender.post('/notes', { recipientIds: [recipient.id], body: 'Cupping at three', ...input });
   const scheduleNote = (input) =>
-    sendNote({ scheduledAt: getInstantAfter(10 * MINUTE_MS), ...input });
+    sendNote({ scheduledAt: server.getTimeAfter(10 * MINUTE_MS), ...input });
   return { sender, recipient, sendNote, scheduleNote };
 }
 
@@ -66,7 +65,7 @@ for (const [delayMs, message] of [
 ]) {
   test(`a send time ${delayMs / MINUTE_MS} minutes ahead is refused`, async () => {
     const { sendNote } = await createNoteFixture();
-    const scheduledAt = getInstantAfter(delayMs);
+    const scheduledAt = server.getTimeAfter(delayMs);
     await assert.rejects(sendNote({ scheduledAt }), { status: 400, message });
   });
 }
@@ -110,7 +109,7 @@ test('a cancel after delivery is told "Already sent"', async () => {
 test('the scheduled note of a deactivated sender is not delivered', async () => {
   const { sender, recipient, scheduleNote } = await createNoteFixture();
   await scheduleNote();
-  await company.admin.patch(`/org/members/${sender.id}`, { active: false });
+  await company.deactivateMember(sender);
   await server.advanceTime(10 * MINUTE_MS);
   assert.deepEqual(await listNotes(recipient, 'inbox'), []);
 });

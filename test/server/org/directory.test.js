@@ -30,7 +30,7 @@ test("a member's group is hidden even from an administrator", async () => {
 test('a group with a deactivated member can be renamed', async () => {
   const colleague = await company.addMember('Tom');
   const { owner, group } = await addMemberWithGroup([colleague.id]);
-  await admin.patch(`/org/members/${colleague.id}`, { active: false });
+  await company.deactivateMember(colleague);
   const renamed = await owner.patch(`/org/groups/${group.id}`, { name: 'Dinner' });
   assert.deepEqual(renamed, { ...group, name: 'Dinner' });
 });

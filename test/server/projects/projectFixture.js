@@ -15,8 +15,3 @@ export async function createProjectFixture(company) {
 
   return { creator, colleague, project, path, addTask };
 }
-
-export async function listNotificationTexts(member) {
-  const { items } = await member.get('/notifications');
-  return items.map((notification) => notification.text);
-}

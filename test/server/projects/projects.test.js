@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { listNotificationTexts } from '../../support/notifications.js';
 import { startTestServer } from '../../support/testServer.js';
 import { openTestSocket } from '../../support/testSocket.js';
-import { createProjectFixture, listNotificationTexts } from './projectFixture.js';
+import { createProjectFixture } from './projectFixture.js';
 
 const server = await startTestServer();
 const company = await server.createCompany();
@@ -86,7 +87,7 @@ test('a reopened task does not wait on an assignee who has left', async () => {
 test('the project is told of the tasks that a deactivated member leaves', async () => {
   const { creator, colleague, addTask } = await createProjectFixture(company);
   await addTask({ assigneeId: colleague.id });
-  await company.admin.patch(`/org/members/${colleague.id}`, { active: false });
+  await company.deactivateMember(colleague);
   assert.deepEqual(await listNotificationTexts(creator), [
     'Mina left 1 open task without an assignee in Spring expo',
   ]);
@@ -97,7 +98,7 @@ test('an assignment that races a deactivation leaves the task unassigned', async
   const task = await addTask();
   await Promise.all([
     creator.request('PATCH', task.path, { assigneeId: colleague.id }),
-    company.admin.patch(`/org/members/${colleague.id}`, { active: false }),
+    company.deactivateMember(colleague),
   ]);
   assert.equal((await creator.get(path)).tasks[0].assigneeId, null);
 });

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MAX_TASKS_PER_PROJECT } from '@intray/rules/projects/limits.js';
 import sql from 'sql-template-tag';
+import { listNotificationTexts } from '../../support/notifications.js';
 import { startTestServer } from '../../support/testServer.js';
-import { createProjectFixture, listNotificationTexts } from './projectFixture.js';
+import { createProjectFixture } from './projectFixture.js';
 
 const server = await startTestServer();
 const company = await server.createCompany({ timeZone: 'Asia/Seoul' });

@@ -1,14 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '@intray/rules/limits.js';
+import { listNotificationTexts } from '../../support/notifications.js';
+import { createSalesTeam, MONDAY, reviseReport, TUESDAY } from '../../support/salesTeam.js';
 import { startTestServer } from '../../support/testServer.js';
-import {
-  createSalesTeam,
-  listNotificationTexts,
-  MONDAY,
-  reviseReport,
-  TUESDAY,
-} from '../../support/salesTeam.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -3,7 +3,6 @@ import { after, test } from 'node:test';
 import { MAX_BODY_LENGTH } from '@intray/rules/limits.js';
 import { MAX_EXPORT_TEXT_BYTES } from '@intray/rules/reports/limits.js';
 import { readSheet } from 'read-excel-file/node';
-import { startTestServer } from '../../support/testServer.js';
 import {
   createSalesTeam,
   fileOccasional,
@@ -11,6 +10,7 @@ import {
   SALES_FIELDS,
   TUESDAY,
 } from '../../support/salesTeam.js';
+import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -30,10 +30,10 @@ test('only an administrator manages forms', async () => {
 
 test("another company cannot change, use or sum a company's form", async () => {
   const { form, fileDaily } = await createSalesTeam(server);
-  const { admin: stranger } = await server.createCompany();
-  await assert.rejects(stranger.put(`/reports/forms/${form.id}`, form), { status: 404 });
-  await assert.rejects(fileDaily(stranger, { internalRecipientIds: [] }), { status: 400 });
-  await assert.rejects(getTotals(stranger, form), { status: 404 });
+  const { admin: otherAdmin } = await server.createCompany();
+  await assert.rejects(otherAdmin.put(`/reports/forms/${form.id}`, form), { status: 404 });
+  await assert.rejects(fileDaily(otherAdmin, { internalRecipientIds: [] }), { status: 400 });
+  await assert.rejects(getTotals(otherAdmin, form), { status: 404 });
 });
 
 test('changing and retiring a form leaves a written report as it was', async () => {

@@ -2,28 +2,28 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { HOUR_MS } from '@intray/rules/limits.js';
 import PostalMime from 'postal-mime';
-import { createRandomName, startTestServer } from '../../support/testServer.js';
+import { createOutsideAddress, listRelayedMessages } from '../../support/mail.js';
 import {
   createSalesTeam,
   fileOccasional,
   listReportIds,
   reviseReport,
 } from '../../support/salesTeam.js';
+import { createRandomName, startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
 const { head, mina, tom, fileDaily } = await createSalesTeam(server);
 after(server.close);
 
-const createAddresses = () => [`${createRandomName('buyer')}@partner.example`];
-const scheduleInOneHour = () => ({ scheduledAt: new Date(+server.clock.now() + HOUR_MS) });
+const buildScheduledOptions = () => ({ scheduledAt: server.getTimeAfter(HOUR_MS) });
 const fileWithCopy = (mailOptions) =>
-  fileOccasional(mina, [head], { externalEmails: createAddresses(), mailOptions });
+  fileOccasional(mina, [head], { externalEmails: [createOutsideAddress()], mailOptions });
 
 /** Lets every send time pass, then returns what the relay got for the report's outside address. */
 async function collectOutsideMails({ externalEmails: [address] }) {
   await server.advanceTime(2 * HOUR_MS);
   await server.runDueJobs();
-  const messages = server.relay.messages.filter(({ to }) => to.includes(address));
+  const messages = listRelayedMessages(server, address);
   return Promise.all(messages.map(({ raw }) => PostalMime.parse(raw)));
 }
 
@@ -32,7 +32,7 @@ test('the outside copy is a mail from the author with the fields and files', asy
   const report = await fileDaily(mina, {
     values: { sales: 1200, customer: '<b>Onda</b>' },
     attachmentIds: [file.id],
-    externalEmails: createAddresses(),
+    externalEmails: [createOutsideAddress()],
   });
   const [mail] = await collectOutsideMails(report);
   assert.equal(mail.from.address, mina.email);
@@ -42,7 +42,7 @@ test('the outside copy is a mail from the author with the fields and files', asy
 });
 
 test('a comment made before the send time does not leave', async () => {
-  const report = await fileWithCopy(scheduleInOneHour());
+  const report = await fileWithCopy(buildScheduledOptions());
   await head.post(`/reports/${report.id}/comments`, { text: 'Internal remark' });
   const [{ text, html }] = await collectOutsideMails(report);
   assert.doesNotMatch(text + html, /Internal remark/);
@@ -71,7 +71,7 @@ test('only the author sees the delivery states', async () => {
 });
 
 test('withdrawing cancels a copy that has not left', async () => {
-  const report = await fileWithCopy(scheduleInOneHour());
+  const report = await fileWithCopy(buildScheduledOptions());
   await mina.post(`/reports/${report.id}/withdraw`);
   assert.deepEqual(await collectOutsideMails(report), []);
 });
@@ -83,7 +83,7 @@ test('withdrawing stops a copy that still waits for the relay', async () => {
 });
 
 test('after an edit, only the new version leaves', async () => {
-  const report = await fileWithCopy(scheduleInOneHour());
+  const report = await fileWithCopy(buildScheduledOptions());
   await reviseReport(mina, report, { externalEmails: report.externalEmails });
   const subjects = (await collectOutsideMails(report)).map((mail) => mail.subject);
   assert.deepEqual(subjects, ['Site visit (revised)']);
@@ -97,7 +97,7 @@ test('where outside mail is off, nothing is filed', async () => {
   const { admin } = await server.createCompany();
   await admin.patch('/company', { externalMailAllowed: false });
   await assert.rejects(
-    fileOccasional(admin, [], { externalEmails: createAddresses() }),
+    fileOccasional(admin, [], { externalEmails: [createOutsideAddress()] }),
     (error) => 'externalEmails' in error.fields,
   );
   assert.deepEqual(await listReportIds(admin), []);
@@ -107,7 +107,7 @@ test("the company's approval rule covers the outside copy", async () => {
   const { admin, addMember } = await server.createCompany();
   await admin.patch('/company', { externalMailApproverIds: [admin.id] });
   await assert.rejects(
-    fileOccasional(await addMember('Ana'), [], { externalEmails: createAddresses() }),
+    fileOccasional(await addMember('Ana'), [], { externalEmails: [createOutsideAddress()] }),
     (error) => 'mailOptions.approverId' in error.fields,
   );
 });

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MINUTE_MS } from '@intray/rules/limits.js';
-import { startTestServer } from '../../support/testServer.js';
-import { openTestSocket } from '../../support/testSocket.js';
+import { listNotificationTexts } from '../../support/notifications.js';
 import {
   createSalesTeam,
   fileOccasional,
-  listNotificationTexts,
   listReportIds,
   reviseReport,
 } from '../../support/salesTeam.js';
+import { startTestServer } from '../../support/testServer.js';
+import { openTestSocket } from '../../support/testSocket.js';
 
 const server = await startTestServer();
 const { company, admin, head, mina, tom, form, fileDaily } = await createSalesTeam(server);
@@ -20,8 +20,8 @@ const addReader = () => company.addMember('Reader');
 test('a report and its file are hidden from everyone but its author and recipients', async () => {
   const file = await mina.uploadFile({ name: 'prices.txt', content: 'prices' });
   const { id } = await fileOccasional(mina, [tom], { attachmentIds: [file.id] });
-  const { admin: stranger } = await server.createCompany();
-  for (const member of [head, admin, stranger]) {
+  const { admin: otherAdmin } = await server.createCompany();
+  for (const member of [head, admin, otherAdmin]) {
     await assert.rejects(member.get(`/reports/${id}`), { status: 404 });
     await assert.rejects(member.get(`/files/${file.id}`), { status: 404 });
     await assert.rejects(member.post(`/reports/${id}/comments`, { text: 'Hi' }), { status: 404 });
@@ -76,7 +76,7 @@ test('pages continue from the pinned reports into the rest', async () => {
   assert.deepEqual(await listReportIds(reader, `cursor=${nextCursor}`), [newer.id]);
 });
 
-test("one reader's comment takes the report off the top for all readers", async () => {
+test("one reader's comment unpins the report for all readers", async () => {
   const reader = await addReader();
   const pinned = await fileOccasional(mina, [reader, tom], { needsAnswer: true });
   const newer = await fileOccasional(mina, [reader]);

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { createRandomName, startTestServer } from '../../support/testServer.js';
+import { listNotificationTexts } from '../../support/notifications.js';
 import {
   createSalesTeam,
   fileOccasional,
-  listNotificationTexts,
   listReportIds,
   MONDAY,
   reviseReport,
 } from '../../support/salesTeam.js';
+import { createRandomName, startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
 const { company, head, mina, tom, fileDaily } = await createSalesTeam(server);
@@ -52,8 +52,8 @@ test('an ambiguous number is refused by the name of its field', async () => {
 });
 
 test("another company's member cannot be a recipient", async () => {
-  const { admin: stranger } = await server.createCompany();
-  await assert.rejects(fileOccasional(mina, [stranger]), { status: 400 });
+  const { admin: otherAdmin } = await server.createCompany();
+  await assert.rejects(fileOccasional(mina, [otherAdmin]), { status: 400 });
 });
 
 test('a repeated request files one report', async () => {
@@ -127,7 +127,7 @@ test('a reader can neither edit, share nor withdraw', async () => {
   await assert.rejects(head.post(`/reports/${report.id}/withdraw`), { status: 403 });
 });
 
-test('a withdrawn report leaves no trace with its reader', async () => {
+test('a withdrawn report is removed from the lists, files and search of its reader', async () => {
   const reader = await addAuthor();
   const photo = await uploadPhoto(mina);
   const { id } = await fileOccasional(mina, [reader], { attachmentIds: [photo.id] });
@@ -185,7 +185,7 @@ test('a retry that switches Secure on is not answered as if the copy had been se
   await assert.rejects(fileOccasional(mina, [head], { ...fields, mailOptions }), { status: 409 });
 });
 
-test('a late save does not revive a filed draft', async () => {
+test('a late save does not restore a filed draft', async () => {
   const author = await addAuthor();
   const { id, version } = await saveDraft(author, randomUUID());
   await fileOccasional(author, [head], { id, version });

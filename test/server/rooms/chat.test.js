@@ -8,7 +8,7 @@ import { openTestSocket } from '../../support/testSocket.js';
 import { createRoomFixture, listMessageTexts, sendNumberedMessages } from './roomFixture.js';
 
 const server = await startTestServer();
-after(() => server.close());
+after(server.close);
 const company = await server.createCompany();
 
 test('message.send without a requestId reaches the other member', async () => {

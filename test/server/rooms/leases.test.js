@@ -12,11 +12,10 @@ const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 
 mock.timers.enable({ apis: ['setInterval'] });
 const server = await startTestServer();
-after(() => server.close());
+after(server.close);
 const company = await server.createCompany();
 
-const advanceClock = (durationMs) =>
-  server.clock.setTime(server.clock.now().getTime() + durationMs);
+const advanceClock = (durationMs) => server.clock.setTime(server.getTimeAfter(durationMs));
 
 async function runHeartbeat(room) {
   mock.timers.tick(HEARTBEAT_INTERVAL_MS);

@@ -16,7 +16,7 @@ const STUN_URL = 'stun:stun.intray.example';
 const OFFER = { type: 'offer', sdp: 'v=0' };
 
 const server = await startTestServer({ env: { ICE_SERVERS: STUN_URL } });
-after(() => server.close());
+after(server.close);
 const company = await server.createCompany();
 
 test('two members who start at once share one meeting', async () => {
@@ -67,7 +67,7 @@ test('a meeting ends when its last participant is deactivated', async () => {
   const { ana, ben, room } = await createRoomFixture(company);
   await joinMeeting(server, ana, room);
   const observer = await openTestSocket(server, ben);
-  await company.admin.patch(`/org/members/${ana.id}`, { active: false });
+  await company.deactivateMember(ana);
   const meeting = await observer.waitForEvent('meeting.updated', ({ endedAt }) => endedAt);
   assert.deepEqual(meeting.participantIds, []);
 });

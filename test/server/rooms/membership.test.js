@@ -14,7 +14,7 @@ import {
 } from './roomFixture.js';
 
 const server = await startTestServer();
-after(() => server.close());
+after(server.close);
 const company = await server.createCompany();
 
 test('a repeated create request makes one room', async () => {
@@ -74,7 +74,7 @@ test('a deactivated member does not count toward the limit of a room', async () 
   const addCho = () => ana.request('POST', `${roomPath}/members`, { memberIds: [cho.id] });
   assert.equal((await addCho()).status, 400);
 
-  await company.admin.patch(`/org/members/${ben.id}`, { active: false });
+  await company.deactivateMember(ben);
   assert.equal((await addCho()).status, 200);
 });
 

@@ -21,7 +21,7 @@ const buildGroup = ({ reader }) => ({ name: 'Lunch', memberIds: [reader.id] });
 export const FOUNDATION_ROWS = [
   ['GET /health', PUBLIC],
   ['GET /openapi.json', PUBLIC],
-  ['GET /home', PERSONAL, { create: sendMail, actor: 'reader', evidence: '"unreadMail":1' }],
+  ['GET /home', PERSONAL, { create: sendMail, actor: 'reader', expectedText: '"unreadMail":1' }],
   ['GET /search', PERSONAL_LIST, { create: sendMail, query: { q: PRIVATE_MARKER } }],
   ['GET /notifications', PERSONAL_LIST, { create: sendMail, actor: 'reader' }],
   ['POST /notifications/read', PERSONAL],

@@ -81,7 +81,7 @@ export const REPORT_DUTY_ROWS = [
     { create: createTeam, actor: 'reader', body: selectUnit },
   ],
 
-  ['GET /away-dates', PERSONAL, { create: addAwayPeriod, evidence: ({ record }) => record.id }],
+  ['GET /away-dates', PERSONAL, { create: addAwayPeriod, expectedText: ({ record }) => record.id }],
   ['POST /away-dates', PERSONAL, { body: PERIOD }],
   ['DELETE /away-dates/:id', HIDDEN, { create: addAwayPeriod }],
 ];

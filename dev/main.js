@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { StartupError } from '../server/src/lib/errors.js';
 import { startBackend } from './backend.js';
 import { startBrowserApp } from './browserApp.js';
-import { findFreePort } from './localServer/ports.js';
+import { requireFreePort, requireFreePorts } from './ports.js';
 import {
   SAMPLE_COMPANY,
   SAMPLE_LOGINS,
@@ -10,13 +10,10 @@ import {
   SAMPLE_SECURE_MAIL_PASSWORD,
 } from './sampleCompany/people.js';
 
-const DEFAULT_PORTS = { APP_PORT: 8081, PORT: 4000, CATCHER_PORT: 4080, INBOUND_SMTP_PORT: 4025 };
-
 const runningServices = [];
 
 async function startBackendAndApp(shouldReset) {
-  const ports = {};
-  for (const name of Object.keys(DEFAULT_PORTS)) ports[name] = await requireFreePort(name);
+  const ports = await requireFreePorts();
   const backend = await startBackend({ ports, shouldReset });
   runningServices.push(backend);
   await startApp(ports.APP_PORT, backend.serverUrl);
@@ -35,15 +32,6 @@ async function startApp(port, serverUrl) {
   runningServices.push(app);
   await app.waitUntilBundled();
   console.log(`\nApp: ${app.url}\nServer: ${serverUrl}`);
-}
-
-async function requireFreePort(variableName) {
-  const port = Number(process.env[variableName] ?? DEFAULT_PORTS[variableName]);
-  return findFreePort(port).catch(() => {
-    throw new StartupError(
-      `Port ${port} is taken. Stop the program that uses it, or set ${variableName} to a free port.`,
-    );
-  });
 }
 
 async function warnIfServerIsUnusable(serverUrl, origin) {

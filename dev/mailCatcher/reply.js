@@ -1,3 +1,4 @@
+import { createReplySubject } from '@intray/rules/mail/replies.js';
 import { sendComposedMessage } from '../localServer/smtpClient.js';
 
 /** Answers the caught `mail`, a mailparser result, through the server's SMTP listener. */
@@ -6,7 +7,7 @@ export function sendReply(inboundSmtpPort, mail, { from, text }) {
   return sendComposedMessage(inboundSmtpPort, {
     from,
     to: (mail.replyTo ?? mail.from).value,
-    subject: `Re: ${(mail.subject ?? '').replace(/^re: */i, '')}`,
+    subject: createReplySubject(mail.subject ?? ''),
     text: `${text}\n\nOn ${mail.date.toUTCString()}, ${mail.from.text} wrote:\n${quotedText}\n`,
     inReplyTo: mail.messageId,
     references: [mail.references ?? [], mail.messageId].flat(),

@@ -1,7 +1,6 @@
 import { addDaysToDate, getZonedDate } from '@intray/rules/dates.js';
+import { DAY_MINUTES, HOUR_MINUTES } from './durations.js';
 
-const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
 const DECISION_INTERVAL_MINUTES = 50;
 
 const TEMPLATES = {
@@ -129,19 +128,19 @@ const DOCUMENTS = [
   },
 ];
 
-export async function seedApprovals(sample) {
+export async function seedApprovals(seed) {
   const templateIds = {};
   for (const [key, { approvers, ...template }] of Object.entries(TEMPLATES)) {
-    const defaultLine = approvers.map((userId) => sample.members[userId].id);
-    const { id } = await sample.company.admin.post('/approvals/templates', {
+    const defaultLine = approvers.map((userId) => seed.members[userId].id);
+    const { id } = await seed.company.admin.post('/approvals/templates', {
       ...template,
       defaultLine,
     });
     templateIds[key] = id;
   }
   for (const document of DOCUMENTS) {
-    const approval = await submitDocument(sample, document, templateIds[document.template]);
-    await addResponses(sample, document, approval);
+    const approval = await submitDocument(seed, document, templateIds[document.template]);
+    await addResponses(seed, document, approval);
   }
 }
 

@@ -1,4 +1,4 @@
-const MINUTES_PER_DAY = 24 * 60;
+import { DAY_MINUTES } from './durations.js';
 
 const SAMPLE_UPLOADS = [
   {
@@ -67,7 +67,7 @@ export async function seedArchive({ members, setMinutesAgo }) {
   for (const upload of SAMPLE_UPLOADS) {
     const { name, mime, lines } = upload;
     const owner = members[upload.ownerUserId];
-    await setMinutesAgo(upload.daysAgo * MINUTES_PER_DAY);
+    await setMinutesAgo(upload.daysAgo * DAY_MINUTES);
     const file = await owner.uploadFile({ name, mime, content: lines.join('\n') });
     const sharedWith = upload.sharedWithUserIds.map((userId) => members[userId].id);
     await fileInFolder(owner, upload.folderName, { fileId: file.id, sharedWith });

@@ -1,8 +1,6 @@
 import { addDaysToDate, getNextWorkingDay, getZonedDate, toInstant } from '@intray/rules/dates.js';
+import { DAY_MINUTES, HOUR_MINUTES } from './durations.js';
 import { SAMPLE_LOGINS, SAMPLE_NOTE_PIN } from './people.js';
-
-const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 const NOTES = [
   {

@@ -1,6 +1,5 @@
 import { addDaysToDate, getZonedDate } from '@intray/rules/dates.js';
-
-const MINUTES_PER_DAY = 24 * 60;
+import { DAY_MINUTES } from './durations.js';
 
 // Tasks are [title, assignee, status, days until due]. Comments are [author, minutes ago, text].
 // The first member creates the project.
@@ -67,15 +66,15 @@ const SAMPLE_PROJECTS = [
   },
 ];
 
-export async function seedProjects(sample) {
-  for (const sampleProject of SAMPLE_PROJECTS) await seedProject(sample, sampleProject);
+export async function seedProjects(seed) {
+  for (const sampleProject of SAMPLE_PROJECTS) await seedProject(seed, sampleProject);
 }
 
 async function seedProject({ company, members, now, setMinutesAgo }, sampleProject) {
   const { name, ageDays, userIds, tasks, comments } = sampleProject;
   const creator = members[userIds[0]];
   const today = getZonedDate(now, company.timeZone);
-  await setMinutesAgo(ageDays * MINUTES_PER_DAY);
+  await setMinutesAgo(ageDays * DAY_MINUTES);
   const memberIds = userIds.map((userId) => members[userId].id);
   const path = `/projects/${(await creator.post('/projects', { name, memberIds })).id}`;
 
@@ -89,7 +88,7 @@ async function seedProject({ company, members, now, setMinutesAgo }, sampleProje
     const task = await creator.post(`${path}/tasks`, { title, assigneeId: assignee?.id, dueDate });
     if (status === 'todo') continue;
     laterSteps.push({
-      minutesAgo: Math.max(1, -daysUntilDue) * MINUTES_PER_DAY,
+      minutesAgo: Math.max(1, -daysUntilDue) * DAY_MINUTES,
       sendRequest: () => assignee.patch(`${path}/tasks/${task.id}`, { status }),
     });
   }

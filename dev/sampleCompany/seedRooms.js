@@ -1,5 +1,4 @@
-const HOUR_MINUTES = 60;
-const DAY_MINUTES = 24 * HOUR_MINUTES;
+import { DAY_MINUTES, HOUR_MINUTES } from './durations.js';
 
 const CUPPING_SCORES_FILE = {
   name: 'Spring blend cupping scores.csv',

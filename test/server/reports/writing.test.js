@@ -94,6 +94,11 @@ test('an edit keeps the earlier text and files for the readers', async () => {
   assert.equal(String(await head.get(`/files/${revision.attachments[0].id}`)), 'pixels');
 });
 
+test("a new record cannot take the id, and so the files, of a report's earlier version", async () => {
+  const { revisions } = await reviseReport(mina, await fileOccasional(mina, [head]));
+  await assert.rejects(fileOccasional(head, [mina], { id: revisions[0].id }), { status: 404 });
+});
+
 test('an edit tells the readers', async () => {
   await reviseReport(mina, await fileOccasional(mina, [tom]));
   assert.equal((await listNotificationTexts(tom))[0], 'Mina edited a report: Site visit');

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { REPORT_ERROR_CODES } from '@intray/rules/reports/errorCodes.js';
 import { MAX_REPORT_VERSION_COUNT } from '@intray/rules/reports/limits.js';
 import sql from 'sql-template-tag';
 import { listAttachments, writeAttachments } from '../../../common/files/attachments.js';
+import { claimRecordId } from '../../../common/recordIds.js';
 import { createConflictError } from '../../../lib/errors.js';
 import { parseFormContent } from '../forms/queries.js';
 import { cancelOutsideCopies } from '../outsideCopy.js';
@@ -27,7 +27,7 @@ export async function reviseReport(tx, author, id, input) {
   assertCanRevise(report, input);
   if (draft) await consumeDraft(tx, author, draft, input);
 
-  await insertRevision(tx, id, draftId, input);
+  await insertRevision(tx, author, id, draftId, input);
   await replaceContent(tx, author, report, input);
   await setNeedsAnswer(tx, id, input.needsAnswer);
   await cancelOutsideCopies(tx, id);
@@ -48,8 +48,8 @@ function assertCanRevise(report, { reportVersion }) {
   }
 }
 
-async function insertRevision(tx, reportId, draftId, input) {
-  const revisionId = randomUUID();
+async function insertRevision(tx, author, reportId, draftId, input) {
+  const { id: revisionId } = await claimRecordId(tx, author, 'reportRevision');
   await tx.db.execute(sql`
     INSERT INTO report_revisions (id, report_id, version, draft_id, submission_hash, report_date,
       form_version, form_values, title, body, created_at)

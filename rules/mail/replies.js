@@ -11,13 +11,10 @@ const createPrefixPattern = (prefixes) =>
 
 const REPLY_PATTERN = createPrefixPattern(REPLY_PREFIXES);
 export const FORWARD_PATTERN = createPrefixPattern(FORWARD_PREFIXES);
-const ANY_PREFIX_PATTERN = createPrefixPattern(`${REPLY_PREFIXES}|${FORWARD_PREFIXES}`);
 
 export const createReplySubject = (subject) => replacePrefix(subject, REPLY_PATTERN, 'Re: ');
 
 export const createForwardSubject = (subject) => replacePrefix(subject, FORWARD_PATTERN, 'Fwd: ');
-
-export const removeSubjectPrefixes = (subject) => replacePrefix(subject, ANY_PREFIX_PATTERN, '');
 
 const replacePrefix = (subject, pattern, prefix) =>
   sliceText(prefix + subject.trim().replace(pattern, ''), MAX_SUBJECT_LENGTH).trim();

@@ -123,7 +123,7 @@ CREATE TABLE mail_links (
 );
 CREATE INDEX ON mail_links (delivery_id);
 
--- Mail that a member has deleted for good, and that may now be in no mailbox.
+-- Mail that a member has permanently deleted, and that may now be in no mailbox.
 CREATE TABLE mail_purge_candidates (mail_id uuid PRIMARY KEY);
 
 CREATE TABLE mailboxes (

@@ -10,7 +10,6 @@ import {
   createReplySubject,
   getReplyAllRecipients,
   getReplyRecipients,
-  removeSubjectPrefixes,
 } from '@intray/rules/mail/replies.js';
 import fc from 'fast-check';
 import { assertProperty } from '../support/properties.js';
@@ -56,7 +55,7 @@ test('a forwarded reply keeps its Re:', () => {
 });
 
 test('a word that only starts like a prefix stays', () => {
-  assert.equal(removeSubjectPrefixes('전달: Re: Reminder: tasting'), 'Reminder: tasting');
+  assert.equal(createReplySubject('답장: Reminder: tasting'), 'Re: Reminder: tasting');
 });
 
 const HISTORIES = {

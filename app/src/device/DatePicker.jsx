@@ -1,11 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import PickerPanel from '../components/fields/PickerPanel';
+import { useMountEffect } from '../hooks/useMountEffect';
 
 // Opens once: the declarative component would reopen the dialog on every render.
 const AndroidDatePicker = ({ mode, initialValue, onConfirm, onCancel }) => {
-  const openDialog = useEffectEvent(() =>
+  useMountEffect(() =>
     DateTimePickerAndroid.open({
       mode,
       value: initialValue,
@@ -14,9 +15,6 @@ const AndroidDatePicker = ({ mode, initialValue, onConfirm, onCancel }) => {
       onError: onCancel,
     }),
   );
-  useEffect(() => {
-    openDialog();
-  }, []);
   return null;
 };
 

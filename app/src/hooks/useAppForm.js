@@ -28,14 +28,14 @@ export function useSubmit(form, onValid, fieldNamesByPath = {}) {
     }
   }
 
-  // The field at fault may be scrolled out of view.
-  const warnOfErrors = () => showWarningToast('Check the marked fields');
+  // The invalid field may be scrolled out of view.
+  const showValidationToast = () => showWarningToast('Check the marked fields');
 
   return useAction(async () => {
     const pendingInputs = [...(pendingInputsByControl.get(form.control) ?? [])];
     const commitResults = pendingInputs.map((commitInput) => commitInput());
-    if (commitResults.includes(false)) warnOfErrors();
-    else await form.handleSubmit(submitValues, warnOfErrors)();
+    if (commitResults.includes(false)) showValidationToast();
+    else await form.handleSubmit(submitValues, showValidationToast)();
   });
 }
 

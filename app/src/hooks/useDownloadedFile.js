@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { filesApi } from '../api/files';
 import { getDevice } from '../services/device';
-import { connectionEvents } from '../store/connectionStore';
 import { isConnectionError } from '../utils/errors';
+import { useResyncEffect } from './useResyncEffect';
 
 /**
  * Downloads a file and returns `{data, error, refresh}`, where `data` is `{uri, name, mime}`.
@@ -32,8 +32,7 @@ export function useDownloadedFile({ id, path, name, mime }, { unlockToken, isSec
     setAttemptCount(attemptCount + 1);
   }
 
-  const retryAfterReconnect = useEffectEvent(() => isConnectionError(result.error) && refresh());
-  useEffect(() => connectionEvents.addListener('catchUp', () => retryAfterReconnect()), []);
+  useResyncEffect(() => isConnectionError(result.error) && refresh());
 
   return { ...result, refresh };
 }

@@ -17,7 +17,7 @@ export function startConnection(token) {
   let retryTimer;
 
   // A failed WebSocket handshake hides its status, so REST finds out whether the session is valid.
-  async function connect() {
+  async function connectSocket() {
     clearTimeout(retryTimer);
     if (isStopped || hasSocket() || AppState.currentState === 'background') return;
     try {
@@ -25,7 +25,7 @@ export function startConnection(token) {
     } catch {
       return scheduleRetry();
     }
-    if (!isStopped && !hasSocket()) openSocket(token, { onOpen, onClose });
+    if (!isStopped && !hasSocket()) openSocket(token, { onOpen: handleOpen, onClose: handleClose });
   }
 
   function scheduleRetry() {
@@ -34,17 +34,17 @@ export function startConnection(token) {
     const delayMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount);
     failureCount += 1;
     // Jitter keeps every phone from reconnecting at the same moment after a server restart.
-    retryTimer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));
+    retryTimer = setTimeout(connectSocket, delayMs * (0.5 + Math.random() / 2));
   }
 
-  function onOpen() {
+  function handleOpen() {
     failureCount = 0;
-    connectionEvents.emitEvent('catchUp');
+    connectionEvents.emitEvent('resync');
   }
 
-  function onClose(closeCode) {
+  function handleClose(closeCode) {
     connectionEvents.emitEvent('socketClosed');
-    if (closeCode === SESSION_ENDED_CLOSE_CODE) connect();
+    if (closeCode === SESSION_ENDED_CLOSE_CODE) connectSocket();
     else scheduleRetry();
   }
 
@@ -57,31 +57,31 @@ export function startConnection(token) {
   function markOnline() {
     if (useConnectionStore.getState().isOnline) return;
     useConnectionStore.setState({ isOnline: true });
-    connectionEvents.emitEvent('catchUp');
+    connectionEvents.emitEvent('resync');
   }
 
-  function onAppStateChange(appState) {
+  function handleAppStateChange(appState) {
     if (appState !== 'active') return;
-    if (hasSocket()) connectionEvents.emitEvent('catchUp');
-    else connect();
+    if (hasSocket()) connectionEvents.emitEvent('resync');
+    else connectSocket();
   }
 
   configureNetInfo();
-  const appStateSubscription = AppState.addEventListener('change', onAppStateChange);
-  const removers = [
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+  const cleanups = [
     () => appStateSubscription.remove(),
     httpEvents.addListener('reachable', markOnline),
     httpEvents.addListener('unreachable', markOffline),
     NetInfo.addEventListener(({ isConnected }) =>
-      isConnected === false ? markOffline() : connect(),
+      isConnected === false ? markOffline() : connectSocket(),
     ),
   ];
-  connect();
+  connectSocket();
 
   return function stopConnection() {
     isStopped = true;
     clearTimeout(retryTimer);
-    removers.forEach((remove) => remove());
+    cleanups.forEach((remove) => remove());
     closeSocket();
     useConnectionStore.setState({ isOnline: true });
   };

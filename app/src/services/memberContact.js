@@ -13,7 +13,7 @@ export async function callMember(member) {
   await (canCallDirectly ? phone.placeCall(number).catch(openDialer) : openDialer());
 }
 
-export const textMember = (member) =>
+export const openSmsComposer = (member) =>
   getDevice()
     .phone.openMessagingApp(toDialString(member.phone))
     .catch(() => showWarningToast('This device cannot send text messages'));

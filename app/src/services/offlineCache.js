@@ -66,8 +66,8 @@ const saveChanges = (deletedKeys, writeEntry) =>
   ]);
 
 function removeIndexEntry(cacheKey) {
-  const position = index.findIndex((entry) => entry.cacheKey === cacheKey);
-  return position >= 0 ? index.splice(position, 1)[0] : undefined;
+  const entryIndex = index.findIndex((entry) => entry.cacheKey === cacheKey);
+  return entryIndex >= 0 ? index.splice(entryIndex, 1)[0] : undefined;
 }
 
 const getTotalBytes = () => index.reduce((total, entry) => total + entry.sizeBytes, 0);

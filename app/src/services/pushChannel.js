@@ -1,5 +1,5 @@
 import { createEmitter } from '../utils/emitter';
-import { onServerEvent } from './socket';
+import { addServerEventListener } from './socket';
 
 /**
  * The PushChannel interface: `register()` starts delivery, and `onNotification(listener)` adds a
@@ -8,7 +8,8 @@ import { onServerEvent } from './socket';
 export function createSocketPushChannel() {
   const { addListener, emitEvent } = createEmitter();
   return {
-    register: () => onServerEvent('notification.new', (data) => emitEvent('notification', data)),
+    register: () =>
+      addServerEventListener('notification.new', (data) => emitEvent('notification', data)),
     onNotification: (listener) => addListener('notification', listener),
   };
 }

@@ -1,4 +1,3 @@
-import { filesApi } from '../api/files';
 import { getDevice } from '../services/device';
 import { showWarningToast } from '../services/toasts';
 import { assertOnline } from '../store/connectionStore';
@@ -6,6 +5,7 @@ import { getDirectory } from '../store/directoryStore';
 import { getAccount } from '../store/sessionStore';
 import { renderReportDocument } from '../templates/reportDocument';
 import { selectInlinePhotos } from '../utils/inlinePhotos';
+import { readRemoteFileAsBase64 } from './remoteFiles';
 
 export async function printReport(report) {
   await getDevice().printer.printHtml(await createDocument(report));
@@ -33,9 +33,5 @@ async function loadPhotos(files) {
 
 async function loadPhoto(file) {
   assertOnline();
-  const { downloads } = getDevice();
-  const { uri } = await filesApi.downloadFile(file);
-  const base64 = await downloads.readBase64(uri);
-  downloads.deleteDownload(uri);
-  return { ...file, base64 };
+  return { ...file, base64: await readRemoteFileAsBase64(file) };
 }

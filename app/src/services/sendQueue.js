@@ -29,7 +29,7 @@ addSessionListener({
     useQueueStore.setState({ entries: [] });
   },
 });
-connectionEvents.addListener('catchUp', flushSendQueue);
+connectionEvents.addListener('resync', flushSendQueue);
 
 /**
  * Defines a write that survives a restart and is sent, in order, whenever there is a connection.

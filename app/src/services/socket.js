@@ -12,7 +12,7 @@ const pendingRequests = new Map();
 let current = null;
 
 /** Calls `listener(data)` for each server event of `type`. Returns a function that stops it. */
-export const onServerEvent = serverEvents.addListener;
+export const addServerEventListener = serverEvents.addListener;
 
 /** Opens the one socket. `onClose(code)` is called once, however it ends. */
 export function openSocket(token, { onOpen, onClose }) {

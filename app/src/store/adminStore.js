@@ -2,7 +2,7 @@ import { adminApi } from '../api/admin';
 import { createCachedStore } from './createCachedStore';
 import { createListStore } from './createListStore';
 import { directoryStore } from './directoryStore';
-import { withDirectoryRefresh } from './orgStore';
+import { defineDirectoryWrite } from './orgStore';
 import { getAccount, setAccount } from './sessionStore';
 
 export const memberAccountStore = createCachedStore({
@@ -19,11 +19,11 @@ export const auditLogStore = createListStore({
 
 export const timeZoneStore = createCachedStore({ name: 'timeZones', load: adminApi.listTimeZones });
 
-export const createMember = withDirectoryRefresh(adminApi.createMember);
-export const createUnit = withDirectoryRefresh(adminApi.createUnit);
-export const updateUnit = withDirectoryRefresh(adminApi.updateUnit);
-export const deleteUnit = withDirectoryRefresh(adminApi.deleteUnit);
-export const importMembers = withDirectoryRefresh(adminApi.importMembers);
+export const createMember = defineDirectoryWrite(adminApi.createMember);
+export const createUnit = defineDirectoryWrite(adminApi.createUnit);
+export const updateUnit = defineDirectoryWrite(adminApi.updateUnit);
+export const deleteUnit = defineDirectoryWrite(adminApi.deleteUnit);
+export const importMembers = defineDirectoryWrite(adminApi.importMembers);
 export const previewImport = (file) => adminApi.importMembers(file, { preview: true });
 
 export async function updateMember(id, changes) {

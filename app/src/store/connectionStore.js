@@ -5,7 +5,7 @@ import { createConnectionError } from '../utils/errors';
 export const useConnectionStore = create(() => ({ isOnline: true }));
 
 /**
- * Emits 'catchUp' whenever server events may have been missed, 'socketClosed', and 'account' with
+ * Emits 'resync' whenever server events may have been missed, 'socketClosed', and 'account' with
  * the response of GET /me.
  */
 export const connectionEvents = createEmitter();

@@ -8,7 +8,7 @@ import {
 } from '../services/offlineCache';
 import { flushSendQueue } from '../services/sendQueue';
 import { addSessionListener } from '../services/sessionEvents';
-import { onServerEvent } from '../services/socket';
+import { addServerEventListener } from '../services/socket';
 import { isSameJson, omitKeys } from '../utils/objects';
 import { assertOnline, connectionEvents } from './connectionStore';
 
@@ -58,7 +58,7 @@ export function createCachedStore({ name, load, refreshOn = [], toCachedValue = 
     return refresh.promise;
   }
 
-  /** Resolves to the data at hand, or else fetches it. Rejects if there is none. */
+  /** Resolves to the data in memory, or else fetches it. Rejects if there is none. */
   async function loadKeyData(key) {
     if (getKeyData(key) === undefined) await refreshKey(key);
     const { data, error } = useEntries.getState()[key];
@@ -111,9 +111,9 @@ export function createCachedStore({ name, load, refreshOn = [], toCachedValue = 
   }
 
   function saveError(key, error) {
-    const isGone = error.status === 404;
-    if (isGone) deleteCachedValue(toCacheKey(key));
-    useEntries.setState({ [key]: { data: isGone ? undefined : getKeyData(key), error } });
+    const isNotFound = error.status === 404;
+    if (isNotFound) deleteCachedValue(toCacheKey(key));
+    useEntries.setState({ [key]: { data: isNotFound ? undefined : getKeyData(key), error } });
   }
 
   function setKeyData(key, data) {
@@ -135,8 +135,8 @@ export function createCachedStore({ name, load, refreshOn = [], toCachedValue = 
     return Promise.all([...watcherCountsByKey.keys()].map(refreshKey));
   }
 
-  refreshOn.forEach((eventType) => onServerEvent(eventType, refreshWatched));
-  connectionEvents.addListener('catchUp', refreshWatched);
+  refreshOn.forEach((eventType) => addServerEventListener(eventType, refreshWatched));
+  connectionEvents.addListener('resync', refreshWatched);
   addSessionListener({
     onEnd() {
       refreshesByKey.clear();

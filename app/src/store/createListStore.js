@@ -17,7 +17,7 @@ export function createListStore({ name, fetchPage, refreshOn, getItemKey = (item
     toCachedValue: (list, params) => (params?.q ? undefined : truncateList(list)),
   });
 
-  // Keeps the later pages that the member has scrolled to, if the new page joins up with them.
+  // Keeps the later pages that the member has scrolled to, if the new page overlaps them.
   function mergeFirstPage(page, list) {
     if (!list || list.isTruncated || !page.nextCursor || page.items.length === 0) return page;
     const lastKey = getItemKey(page.items[page.items.length - 1]);

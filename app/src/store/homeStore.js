@@ -21,3 +21,10 @@ export const homeStore = createCachedStore({
 /** Returns one value of GET /home, or undefined before the first load. */
 export const useHomeValue = (name) =>
   homeStore.useEntries((entries) => entries[homeStore.toKey()]?.data?.[name]);
+
+/** Adds `delta` to the count `name` until the next refresh. */
+export const adjustHomeCount = (name, delta) =>
+  homeStore.updateAllData((summary) => ({
+    ...summary,
+    [name]: Math.max(0, summary[name] + delta),
+  }));

@@ -4,7 +4,7 @@ import { defineQueuedAction } from '../services/sendQueue';
 import { assertOnline } from './connectionStore';
 import { createCachedStore } from './createCachedStore';
 import { createListStore } from './createListStore';
-import { homeStore } from './homeStore';
+import { adjustHomeCount } from './homeStore';
 
 export const noteListStore = createListStore({
   name: 'notes',
@@ -36,10 +36,7 @@ export function markNoteRead(id, memberId) {
       : note;
   noteStore.updateAllData(addReader);
   noteListStore.updateItems((notes) => notes.map(addReader));
-  homeStore.updateAllData((summary) => ({
-    ...summary,
-    unreadNotes: Math.max(0, summary.unreadNotes - 1),
-  }));
+  adjustHomeCount('unreadNotes', -1);
   queueMarkRead({ id });
 }
 

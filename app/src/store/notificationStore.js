@@ -2,7 +2,7 @@ import { notificationsApi } from '../api/notifications';
 import { openLink } from '../services/navigation';
 import { defineQueuedAction } from '../services/sendQueue';
 import { createListStore } from './createListStore';
-import { homeStore } from './homeStore';
+import { adjustHomeCount, homeStore } from './homeStore';
 
 export const notificationListStore = createListStore({
   name: 'notifications',
@@ -21,27 +21,19 @@ export function openNotification(notification) {
 
 function markNotificationRead({ id, read }) {
   if (read) return;
-  applyRead(
-    (item) => item.id === id,
-    (count) => Math.max(0, count - 1),
-  );
+  applyRead((item) => item.id === id);
+  adjustHomeCount('unreadNotifications', -1);
   queueMarkRead({ ids: [id] });
 }
 
 export function markAllNotificationsRead() {
-  applyRead(
-    () => true,
-    () => 0,
-  );
+  applyRead(() => true);
+  homeStore.updateAllData((summary) => ({ ...summary, unreadNotifications: 0 }));
   queueMarkRead({});
 }
 
-function applyRead(isTarget, updateUnreadCount) {
+function applyRead(isTarget) {
   notificationListStore.updateItems((items) =>
     items.map((item) => (isTarget(item) ? { ...item, read: true } : item)),
   );
-  homeStore.updateAllData((summary) => ({
-    ...summary,
-    unreadNotifications: updateUnreadCount(summary.unreadNotifications),
-  }));
 }

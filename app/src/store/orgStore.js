@@ -2,7 +2,7 @@ import { orgApi } from '../api/org';
 import { directoryStore } from './directoryStore';
 
 /** Wraps a write so that it resolves once the directory shows its result. */
-export const withDirectoryRefresh =
+export const defineDirectoryWrite =
   (sendRequest) =>
   async (...args) => {
     const result = await sendRequest(...args);
@@ -10,6 +10,6 @@ export const withDirectoryRefresh =
     return result;
   };
 
-export const createGroup = withDirectoryRefresh(orgApi.createGroup);
-export const updateGroup = withDirectoryRefresh(orgApi.updateGroup);
-export const deleteGroup = withDirectoryRefresh(orgApi.deleteGroup);
+export const createGroup = defineDirectoryWrite(orgApi.createGroup);
+export const updateGroup = defineDirectoryWrite(orgApi.updateGroup);
+export const deleteGroup = defineDirectoryWrite(orgApi.deleteGroup);

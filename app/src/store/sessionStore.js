@@ -1,10 +1,11 @@
+import { getZonedDate } from '@intray/rules/dates.js';
 import { create } from 'zustand';
 import { accountApi } from '../api/account';
 import { httpEvents, setSessionToken } from '../api/client';
 import { getDevice } from '../services/device';
 import { openMemberStorage } from '../services/memberStorage';
 import { notifySessionEnd, notifySessionStart } from '../services/sessionEvents';
-import { onServerEvent } from '../services/socket';
+import { addServerEventListener } from '../services/socket';
 import { isSameJson } from '../utils/objects';
 import { connectionEvents } from './connectionStore';
 
@@ -24,11 +25,12 @@ let storage = null;
 export const useCurrentMember = () => useSessionStore((state) => state.account?.member);
 export const useCompany = () => useSessionStore((state) => state.account?.company);
 export const getAccount = () => useSessionStore.getState().account;
+export const getCompanyToday = () => getZonedDate(new Date(), getAccount().company.timeZone);
 
 httpEvents.addListener('unauthenticated', () => endSession({ hasExpired: true }));
 connectionEvents.addListener('account', setAccount);
 // A failed refresh is repeated when the socket reconnects.
-onServerEvent('org.changed', () => accountApi.getAccount().then(setAccount, () => {}));
+addServerEventListener('org.changed', () => accountApi.getAccount().then(setAccount, () => {}));
 
 /** Resumes the stored session without a request, so that the app also starts offline. */
 export async function restoreSession() {

@@ -1,22 +1,14 @@
 import { sharedAddressesApi } from '../api/sharedAddresses';
 import { createCachedStore } from './createCachedStore';
+import { createStoreGroup } from './createStoreGroup';
 
 export const sharedAddressStore = createCachedStore({
   name: 'sharedAddresses',
   load: sharedAddressesApi.listAddresses,
 });
 
-export async function createSharedAddress(fields) {
-  await sharedAddressesApi.createAddress(fields);
-  await sharedAddressStore.refresh();
-}
+const { defineWrite } = createStoreGroup([sharedAddressStore]);
 
-export async function updateSharedAddress(id, fields) {
-  await sharedAddressesApi.updateAddress(id, fields);
-  await sharedAddressStore.refresh();
-}
-
-export async function deleteSharedAddress(id) {
-  await sharedAddressesApi.deleteAddress(id);
-  await sharedAddressStore.refresh();
-}
+export const createSharedAddress = defineWrite(sharedAddressesApi.createAddress);
+export const updateSharedAddress = defineWrite(sharedAddressesApi.updateAddress);
+export const deleteSharedAddress = defineWrite(sharedAddressesApi.deleteAddress);

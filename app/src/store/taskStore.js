@@ -1,11 +1,10 @@
-import { getZonedDate } from '@intray/rules/dates.js';
 import { calculateProgress, isTaskDone } from '@intray/rules/projects/tasks.js';
 import { projectsApi } from '../api/projects';
 import { defineDraftKind } from '../services/drafts/draftKinds';
 import { defineQueuedAction } from '../services/sendQueue';
-import { homeStore } from './homeStore';
+import { adjustHomeCount, homeStore } from './homeStore';
 import { dueTaskStore, projectListStore, projectStore, projectStoreGroup } from './projectStore';
-import { getAccount } from './sessionStore';
+import { getAccount, getCompanyToday } from './sessionStore';
 
 export const taskDrafts = defineDraftKind({
   kind: 'task',
@@ -55,8 +54,8 @@ function recountProgress(project, task, updatedTask) {
 }
 
 function updateDueTasks(task, updatedTask) {
-  const { member, company } = getAccount();
-  const today = getZonedDate(new Date(), company.timeZone);
+  const { member } = getAccount();
+  const today = getCompanyToday();
   const isMyOpenTask = (item) => item.assigneeId === member.id && !isTaskDone(item);
   const isDue = (item) => isMyOpenTask(item) && item.dueDate !== null && item.dueDate <= today;
   const countIfDueToday = (item) => Number(isMyOpenTask(item) && item.dueDate === today);
@@ -65,8 +64,5 @@ function updateDueTasks(task, updatedTask) {
   dueTaskStore.updateItems((items) =>
     [...items.filter(({ id }) => id !== task.id), { ...updatedTask, projectName }].filter(isDue),
   );
-  homeStore.updateAllData((summary) => ({
-    ...summary,
-    tasksDueToday: summary.tasksDueToday + countIfDueToday(updatedTask) - countIfDueToday(task),
-  }));
+  adjustHomeCount('tasksDueToday', countIfDueToday(updatedTask) - countIfDueToday(task));
 }

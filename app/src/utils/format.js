@@ -21,6 +21,12 @@ export function formatInstant(instant) {
   return `${formatDay(date)}, ${time}`;
 }
 
+/** For headings: "Today", "Yesterday" or "Tue, Jan 5", in the device's zone. */
+export function formatDayHeading(instant) {
+  if (isToday(instant)) return 'Today';
+  return isYesterday(instant) ? 'Yesterday' : formatDay(instant);
+}
+
 /** Formats a YYYY-MM-DD date as "Tue, Jan 5", the same in every zone. */
 export const formatPlainDate = (plainDate) => formatDay(parseISO(plainDate));
 

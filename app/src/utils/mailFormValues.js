@@ -17,6 +17,7 @@ export const DEFAULT_MAIL_OPTIONS = {
   scheduledAt: null,
   approverId: null,
 };
+export const MAIL_OPTION_NAMES = Object.keys(DEFAULT_MAIL_OPTIONS);
 
 // `quotedText` is kept out of `body`, so that typing stays fast under a long history.
 const EMPTY_MAIL = {
@@ -41,14 +42,14 @@ export const createNewMailValues = ({ to = [], signature }) => ({
 });
 
 /** Returns the composer's values for `mail`, a draft on the server. */
-export function createDraftValues(mail) {
+export function createMailDraftValues(mail) {
   const entries = Object.entries(EMPTY_MAIL).map(([name, value]) => [name, mail[name] ?? value]);
   const isSecureReply = mail.secure && mail.hasPassword && !mail.ownsPassword;
   return { ...Object.fromEntries(entries), isSecureReply };
 }
 
 /** Returns the values that answering `source` adds. `mode` is 'reply', 'replyAll' or 'forward'. */
-export function createResponseValues(source, mode, member) {
+export function createMailResponseValues(source, mode, member) {
   const dateLabel = format(new Date(source.sentAt ?? source.date), 'EEE, MMM d, yyyy, HH:mm');
   if (mode === 'forward') {
     return {

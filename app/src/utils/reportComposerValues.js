@@ -1,20 +1,18 @@
 import { isPending } from '@intray/rules/mail/states.js';
 import { formatShortDate, getReportKindName } from '@intray/rules/reports/layout.js';
-import { DEFAULT_MAIL_OPTIONS } from './mailFormValues';
+import { DEFAULT_MAIL_OPTIONS, MAIL_OPTION_NAMES } from './mailFormValues';
 import { omitKeys } from './objects';
 
 // The composer's values are a report's input, but with the whole `form`, so that a draft can be
 // edited offline, and with the mail options at the top level, where a draft leaves out the password.
 
-export const MAIL_OPTION_NAMES = Object.keys(DEFAULT_MAIL_OPTIONS);
-
-export function createBlankValues({ type, form, reportDate, internalRecipientIds }) {
+export function createBlankReportValues({ type, form, reportDate, internalRecipientIds }) {
   return {
     type,
     form,
     reportDate,
     internalRecipientIds,
-    title: getDefaultTitle({ type, form, reportDate }),
+    title: getDefaultReportTitle({ type, form, reportDate }),
     body: '',
     values: createBlankInputs(form),
     attachments: [],
@@ -28,9 +26,9 @@ export function createBlankValues({ type, form, reportDate, internalRecipientIds
 }
 
 /** Returns a new report's values with the text of `report`, but not its files or outside copy. */
-export function createCopyValues(report, { form, reportDate, internalRecipientIds }) {
+export function createReportCopyValues(report, { form, reportDate, internalRecipientIds }) {
   const { type, body } = report;
-  const blank = createBlankValues({ type, form, reportDate, internalRecipientIds });
+  const blank = createBlankReportValues({ type, form, reportDate, internalRecipientIds });
   return {
     ...blank,
     body,
@@ -48,8 +46,8 @@ function getCopiedValue(report, { key, type, unit }) {
   return isSameKind ? (report.values[key] ?? null) : null;
 }
 
-export const createEditValues = (report) => ({
-  ...createCopyValues(report, { ...report, internalRecipientIds: [] }),
+export const createReportEditValues = (report) => ({
+  ...createReportCopyValues(report, { ...report, internalRecipientIds: [] }),
   ...(report.outsideCopies.length > 0 && createOutsideCopyValues(report.outsideCopies[0])),
   title: report.title,
   attachments: report.attachments,
@@ -67,7 +65,7 @@ const createOutsideCopyValues = ({ externalEmails, mail }) => ({
   scheduledAt: isPending(mail) ? mail.scheduledAt : null,
 });
 
-export const fromServerDraft = ({ mailOptions, ...draft }) => ({
+export const createReportDraftValues = ({ mailOptions, ...draft }) => ({
   ...DEFAULT_MAIL_OPTIONS,
   ...mailOptions,
   ...omitKeys(draft, ['id', 'version', 'updatedAt', 'formId', 'formVersion']),
@@ -82,7 +80,7 @@ export function toReportInput({ form, attachments, ...values }) {
   };
 }
 
-export const getDefaultTitle = (values) =>
+export const getDefaultReportTitle = (values) =>
   values.type === 'daily'
     ? `${getReportKindName(values)}, ${formatShortDate(values.reportDate)}`
     : '';

@@ -4,13 +4,13 @@
  */
 export function splitByRanges(text, ranges) {
   const segments = [];
-  let position = 0;
+  let offset = 0;
   for (const range of [...ranges].sort((first, second) => first.start - second.start)) {
-    if (range.start < position) continue;
-    segments.push({ start: position, text: text.slice(position, range.start) });
+    if (range.start < offset) continue;
+    segments.push({ start: offset, text: text.slice(offset, range.start) });
     segments.push({ start: range.start, text: text.slice(range.start, range.end), range });
-    position = range.end;
+    offset = range.end;
   }
-  segments.push({ start: position, text: text.slice(position) });
+  segments.push({ start: offset, text: text.slice(offset) });
   return segments.filter((segment) => segment.text !== '');
 }

@@ -78,8 +78,8 @@ test('screen capture is blocked once secure mail is unlocked', async () => {
 
 test('secure mail locks when the app goes to the background', async () => {
   await unlockMail();
-  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
-  act(() => onAppStateChange('background'));
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  act(() => handleAppStateChange('background'));
   expect(screen.queryByText(BODY)).toBeNull();
   expect(screen.getByLabelText('Mail password')).toHaveDisplayValue('');
 });

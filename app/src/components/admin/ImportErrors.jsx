@@ -5,7 +5,7 @@ import RowGroup from '../common/RowGroup';
 import ScrollBody from '../common/ScrollBody';
 
 const ImportErrors = ({ preview: { errors, errorCount } }) => (
-  <ScrollBody tabIndex={0}>
+  <ScrollBody>
     <NoticeStrip
       tone="danger"
       title={`${formatCount(errorCount, 'problem')} in this file`}

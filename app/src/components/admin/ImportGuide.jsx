@@ -21,7 +21,7 @@ const ImportGuide = ({ errorMessage }) => {
   };
 
   return (
-    <ScrollBody tabIndex={0}>
+    <ScrollBody>
       {errorMessage ? (
         <View role="alert">
           <NoticeStrip tone="danger" title="This file was not read" message={errorMessage} />

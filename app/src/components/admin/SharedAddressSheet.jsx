@@ -12,8 +12,8 @@ import {
 } from '../../store/sharedAddressStore';
 import AppButton from '../common/AppButton';
 import FormSheet from '../common/FormSheet';
+import AddressField from '../fields/AddressField';
 import RecipientField from '../fields/RecipientField';
-import TextField from '../fields/TextField';
 
 /** Edits `sharedAddress`, or creates an address if there is none. */
 const SharedAddressSheet = ({ sharedAddress, onClose }) => {
@@ -56,15 +56,12 @@ const SharedAddressSheet = ({ sharedAddress, onClose }) => {
       onSubmit={saveAddress}
       onClose={onClose}
     >
-      <TextField
+      <AddressField
         control={form.control}
         name="address"
         label="Address"
         icon="at"
         placeholder={`sales@${domain}`}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus={!sharedAddress}
       />
       <RecipientField

@@ -23,9 +23,9 @@ const CODE_MAIL_NOTICES = {
   },
 };
 
-/** Says what, if anything, stands between `member` and an ordinary sign-in. */
+/** Says what prevents an ordinary sign-in of `member`, if anything does. */
 const SignInStateNotice = ({ member }) => {
-  const [liftLock] = useAction(() => unlockMember(member.id));
+  const [unlockAccount] = useAction(() => unlockMember(member.id));
   if (!member.active) {
     return (
       <NoticeStrip
@@ -43,17 +43,17 @@ const SignInStateNotice = ({ member }) => {
         icon="lock-outline"
         title={`Locked until ${formatListTime(member.lockedUntil)}`}
         message="Too many wrong passwords."
-        actions={[{ label: 'Lift lock', onPress: liftLock }]}
+        actions={[{ label: 'Lift lock', onPress: unlockAccount }]}
       />
     );
   }
   if (member.codeMailState) return <NoticeStrip {...CODE_MAIL_NOTICES[member.codeMailState]} />;
   if (!member.hasPassword) {
-    const remedy = member.recoveryEmail
+    const suggestion = member.recoveryEmail
       ? 'ask them to tap “Forgot password”'
       : 'add a recovery address to mail them a code';
     return (
-      <NoticeStrip title="No password yet" message={`Issue a first password, or ${remedy}.`} />
+      <NoticeStrip title="No password yet" message={`Issue a first password, or ${suggestion}.`} />
     );
   }
   if (member.mustChangePassword) {

@@ -16,7 +16,7 @@ const ApprovalCard = ({ item, isUnsent, onPress }) => {
   const { getMember } = useDirectory();
   const member = useCurrentMember();
   const isMail = type === 'mailApproval';
-  const isWithColleague = currentApproverId && currentApproverId !== member.id;
+  const isAwaitingColleague = currentApproverId && currentApproverId !== member.id;
 
   return (
     <Card onPress={onPress} className="mx-4 mb-3 flex-row">
@@ -36,7 +36,7 @@ const ApprovalCard = ({ item, isUnsent, onPress }) => {
           <ApprovalStatePill state={state} />
           {isMail ? <StatePill label="Mail" /> : null}
           {isUnsent ? <StatePill label="Not sent" tone="warning" /> : null}
-          {isWithColleague ? (
+          {isAwaitingColleague ? (
             <AppText variant="meta" className="shrink">
               With {getMember(currentApproverId).name}
             </AppText>

@@ -1,11 +1,10 @@
 import { getDocumentDefinition } from '@intray/rules/approvals/definitions.js';
 import { isEditable, isWithdrawable } from '@intray/rules/approvals/flow.js';
 import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { goBackIfFocused, openScreen } from '../../services/navigation';
 import { showToast } from '../../services/toasts';
 import { deleteApprovalDraft, withdrawApproval } from '../../store/approvalStore';
-import { requestConfirmation } from '../../store/confirmationStore';
 import { useDirectory } from '../../store/directoryStore';
 import AppButton from '../common/AppButton';
 import NoticeStrip from '../common/NoticeStrip';
@@ -45,15 +44,14 @@ function describeReturn({ line }, directory) {
 }
 
 const WithdrawButton = ({ id }) => {
-  const [confirmWithdrawal, isWithdrawing] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Withdraw this document?',
-      message: 'It goes back to Drafted, where you can edit it and submit it again.',
-      confirmLabel: 'Withdraw',
-      icon: 'undo-variant',
-      tone: 'action',
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: 'Withdraw this document?',
+    message: 'It goes back to Drafted, where you can edit it and submit it again.',
+    confirmLabel: 'Withdraw',
+    icon: 'undo-variant',
+    tone: 'action',
+  };
+  const [confirmWithdrawal, isWithdrawing] = useConfirmedAction(confirmation, async () => {
     await withdrawApproval(id);
     showToast('Document withdrawn');
   });
@@ -70,13 +68,12 @@ const WithdrawButton = ({ id }) => {
 
 const DeleteDraftButton = ({ id }) => {
   const navigation = useNavigation();
-  const [confirmDeletion, isDeleting] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this draft?',
-      message: 'Its text, files and comments are deleted for good.',
-      confirmLabel: 'Delete',
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: 'Delete this draft?',
+    message: 'Its text, files and comments are deleted for good.',
+    confirmLabel: 'Delete',
+  };
+  const [confirmDeletion, isDeleting] = useConfirmedAction(confirmation, async () => {
     await deleteApprovalDraft(id);
     goBackIfFocused(navigation);
     showToast('Draft deleted');

@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import { removeQueuedEntry, retryQueuedEntry } from '../../services/sendQueue';
-import { releaseAttachments, useUploadStatusStore } from '../../services/uploads';
+import { releaseAttachments } from '../../services/uploads';
 import { useQueuedArchiveUploads } from '../../store/archiveStore';
 import { useIsOnline } from '../../store/connectionStore';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
-import ProgressBar from '../common/ProgressBar';
 import FileRow from '../files/FileRow';
+import UploadProgress from '../files/UploadProgress';
 
 /** The uploads that the server does not have yet: those for `folderId`, or without it all. */
 const QueuedUploads = ({ folderId }) =>
@@ -17,7 +16,6 @@ const QueuedUploads = ({ folderId }) =>
 const QueuedUploadCard = ({ entry: { id, payload, errorMessage } }) => {
   const { file } = payload;
   const isOnline = useIsOnline();
-  const progress = useUploadStatusStore((statuses) => statuses[file.localId]?.progress);
   const blockedReason = errorMessage ?? (isOnline ? null : 'Uploads when you are online');
 
   function cancelUpload() {
@@ -51,11 +49,7 @@ const QueuedUploadCard = ({ entry: { id, payload, errorMessage } }) => {
         note={blockedReason ?? 'Uploading'}
         accessory={blockedReason && buttons}
       />
-      {progress === undefined ? null : (
-        <View className="px-4 pb-3">
-          <ProgressBar label={`Uploading ${file.name}`} percent={progress * 100} />
-        </View>
-      )}
+      <UploadProgress file={file} />
     </Card>
   );
 };

@@ -3,8 +3,8 @@ import ListRow from './ListRow';
 import Sheet from './Sheet';
 
 /** A menu of `actions`: `{label, subtitle, icon, tone, onPress}`. Falsy entries are skipped. */
-const ActionSheet = ({ title, subtitle, actions, onClose }) => (
-  <Sheet title={title} subtitle={subtitle} onClose={onClose} isPadded={false}>
+const ActionSheet = ({ title, actions, onClose }) => (
+  <Sheet title={title} onClose={onClose} isPadded={false}>
     {actions.filter(Boolean).map((action, index) => (
       <ListRow
         key={index}

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { goBackIfFocused } from '../../services/navigation';
-import { requestConfirmation } from '../../store/confirmationStore';
 import IconButton from './IconButton';
 
 /** A composer's header button. It asks first, then calls `onDiscard` and closes the screen. */
 const DiscardDraftButton = ({ onDiscard }) => {
   const navigation = useNavigation();
-  const [confirmDiscard] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
-      message: 'What you typed here is deleted.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
-    if (!isConfirmed) return;
+  const confirmation = {
+    title: 'Discard this draft?',
+    message: 'What you typed here is deleted.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  };
+  const [confirmDiscard] = useConfirmedAction(confirmation, async () => {
     await onDiscard();
     goBackIfFocused(navigation);
   });

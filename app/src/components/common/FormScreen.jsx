@@ -1,20 +1,29 @@
 import { useSubmit } from '../../hooks/useAppForm';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import AppButton from '../common/AppButton';
-import FooterBar from '../common/FooterBar';
-import Screen from '../common/Screen';
-import ScrollBody from '../common/ScrollBody';
+import AppButton from './AppButton';
+import FooterBar from './FooterBar';
+import IconButton from './IconButton';
+import Screen from './Screen';
+import ScrollBody from './ScrollBody';
 
-/** The full-screen counterpart of FormSheet. */
-const FormScreen = ({ title, form, submitLabel, onSubmit, children }) => {
+/**
+ * The full-screen counterpart of FormSheet. `onSaved` gets the result of `onSubmit(values)` once the
+ * screen has closed. `deletion`, `{label, confirmation, onDelete}`, adds a delete button.
+ */
+const FormScreen = ({ title, form, submitLabel, onSubmit, onSaved, deletion, children }) => {
   const closeScreen = useDiscardGuard(form);
   const [submit, isSubmitting] = useSubmit(form, async (values) => {
-    await onSubmit(values);
+    const result = await onSubmit(values);
     closeScreen();
+    onSaved?.(result);
   });
 
   return (
-    <Screen title={title}>
+    <Screen
+      title={title}
+      actions={deletion ? <DeleteButton {...deletion} onDeleted={closeScreen} /> : null}
+    >
       <ScrollBody>{children}</ScrollBody>
       <FooterBar>
         <AppButton
@@ -26,6 +35,14 @@ const FormScreen = ({ title, form, submitLabel, onSubmit, children }) => {
       </FooterBar>
     </Screen>
   );
+};
+
+const DeleteButton = ({ label, confirmation, onDelete, onDeleted }) => {
+  const [confirmDeletion] = useConfirmedAction(confirmation, async () => {
+    await onDelete();
+    onDeleted();
+  });
+  return <IconButton icon="delete-outline" label={label} onPress={confirmDeletion} />;
 };
 
 export default FormScreen;

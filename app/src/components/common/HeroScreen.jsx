@@ -9,13 +9,13 @@ import Gradient from '../common/Gradient';
 import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
 
-/** A screen with a gradient head, which its first child overlaps. */
+/** A screen with a gradient header, which its first child overlaps. */
 const HeroScreen = ({ children, ...headerProps }) => {
   const isOnline = useIsOnline();
   return (
     <Screen header={<HeroHeader {...headerProps} />}>
       <FormScrollView className="flex-1" bounces={false}>
-        {/* Offline, the banner ends the head, so nothing overlaps it. */}
+        {/* Offline, the banner ends the header, so nothing overlaps it. */}
         {isOnline ? <Gradient className="h-10" /> : <View className="h-14" />}
         <View className="-mt-10 w-full max-w-3xl gap-4 self-center px-4 pb-6">{children}</View>
       </FormScrollView>

@@ -1,25 +1,25 @@
-import { Text, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../theme/fontScales';
+import { View } from 'react-native';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
+import PillText from './PillText';
 import Touchable from './Touchable';
 
 /** `actions` are `{label, onPress}`. */
 const NoticeStrip = ({ title, message, icon = 'alert-circle', tone = 'warning', actions = [] }) => {
-  const { surface, text } = PILL_TONE_CLASSES[tone];
+  const { surface } = PILL_TONE_CLASSES[tone];
   return (
     <View className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1 ${surface}`}>
       <Icon name={icon} tone={tone} />
       <View className="flex-1 py-2">
         {title ? (
-          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm font-bold ${text}`}>
+          <PillText tone={tone} className="text-sm font-bold">
             {title}
-          </Text>
+          </PillText>
         ) : null}
         {message ? (
-          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm ${text}`}>
+          <PillText tone={tone} className="text-sm">
             {message}
-          </Text>
+          </PillText>
         ) : null}
       </View>
       {actions.map(({ label, onPress }) => (
@@ -28,12 +28,9 @@ const NoticeStrip = ({ title, message, icon = 'alert-circle', tone = 'warning', 
           onPress={onPress}
           className="min-h-11 min-w-11 items-center justify-center"
         >
-          <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className={`text-sm font-bold underline ${text}`}
-          >
+          <PillText tone={tone} className="text-sm font-bold underline">
             {label}
-          </Text>
+          </PillText>
         </Touchable>
       ))}
     </View>

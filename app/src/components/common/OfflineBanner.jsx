@@ -1,10 +1,10 @@
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOnline } from '../../store/connectionStore';
-import { MAX_FONT_SCALE } from '../../theme/fontScales';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
+import PillText from './PillText';
 
-const { surface, text } = PILL_TONE_CLASSES.warning;
+const { surface } = PILL_TONE_CLASSES.warning;
 
 const OfflineBanner = () =>
   useIsOnline() ? null : (
@@ -13,12 +13,12 @@ const OfflineBanner = () =>
       className={`flex-row items-center justify-center gap-2 px-4 py-1.5 ${surface}`}
     >
       <Icon name="cloud-off-outline" size={16} tone="warning" />
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`text-sm font-bold ${text}`}>
+      <PillText tone="warning" className="text-sm font-bold">
         Offline
-      </Text>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className={`shrink text-sm ${text}`}>
+      </PillText>
+      <PillText tone="warning" className="shrink text-sm">
         Showing saved data
-      </Text>
+      </PillText>
     </View>
   );
 

@@ -8,7 +8,7 @@ import LoadPlaceholder from './LoadPlaceholder';
 import RefreshFailureStrip from './RefreshFailureStrip';
 
 // By default FlashList holds the first visible row still, which hides new rows above it.
-const NEW_ROWS_PUSH_DOWN = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 /**
  * Shows `list`, a result of `usePagedList`, with its loading, failed and empty states. `header`
@@ -44,7 +44,7 @@ const PagedList = ({ list, header, empty, renderItem, ...props }) => {
         onEndReachedThreshold={1}
         refreshing={isRefreshing}
         onRefresh={refresh}
-        maintainVisibleContentPosition={NEW_ROWS_PUSH_DOWN}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...props}

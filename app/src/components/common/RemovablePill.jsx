@@ -1,7 +1,7 @@
-import { Text, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../theme/fontScales';
+import { View } from 'react-native';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
 import Icon from './Icon';
+import PillText from './PillText';
 import Touchable from './Touchable';
 
 /** An active filter or a chosen recipient. A tap removes it. */
@@ -15,13 +15,9 @@ const RemovablePill = ({ label, icon, tone = 'action', description, onRemove }) 
       className={`min-h-8 flex-row items-center gap-1 rounded-full px-3 ${PILL_TONE_CLASSES[tone].surface}`}
     >
       {icon ? <Icon name={icon} size={14} tone={tone} /> : null}
-      <Text
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        numberOfLines={1}
-        className={`shrink text-sm font-medium ${PILL_TONE_CLASSES[tone].text}`}
-      >
+      <PillText tone={tone} numberOfLines={1} className="shrink text-sm font-medium">
         {label}
-      </Text>
+      </PillText>
       <Icon name="close" size={14} tone={tone} />
     </View>
   </Touchable>

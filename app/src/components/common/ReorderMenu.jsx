@@ -2,7 +2,7 @@ import MenuButton from './MenuButton';
 
 /** A menu that moves or removes `items[index]` and passes the new list to `onChange`. */
 const ReorderMenu = ({ title, items, index, onChange }) => {
-  const otherItems = items.filter((_, position) => position !== index);
+  const otherItems = items.filter((_, itemIndex) => itemIndex !== index);
   const moveItem = (targetIndex) =>
     onChange([...otherItems.slice(0, targetIndex), items[index], ...otherItems.slice(targetIndex)]);
   return (

@@ -10,7 +10,7 @@ import Overlay from './Overlay';
 
 const TOP_MARGIN = 24;
 
-/** A bottom sheet with a gradient head. Mount it to show it. `footer` holds its buttons. */
+/** A bottom sheet with a gradient header. Mount it to show it. `footer` holds its buttons. */
 const Sheet = ({ title, subtitle, onClose, footer, isPadded = true, children }) => {
   const insets = useSafeAreaInsets();
   const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;

@@ -6,19 +6,19 @@ import { useIsOnline } from '../../store/connectionStore';
 import { getErrorMessage, isConnectionError } from '../../utils/errors';
 import AppButton from '../common/AppButton';
 import IconButton from '../common/IconButton';
-import ProgressBar from '../common/ProgressBar';
 import FileRow from '../files/FileRow';
 import FileSourceSheet from '../files/FileSourceSheet';
+import UploadProgress from '../files/UploadProgress';
 import FieldFrame from './FieldFrame';
 
 /** Files from the camera, album or file picker. `uploadAttachments(value)` gives their ids. */
-const AttachmentField = ({ control, name = 'attachments' }) => {
-  const { field, fieldState } = useController({ control, name });
+const AttachmentField = ({ control }) => {
+  const { field, fieldState } = useController({ control, name: 'attachments' });
   const [isPicking, setIsPicking] = useState(false);
 
   function removeAttachment(index) {
     releaseAttachments([field.value[index]]);
-    field.onChange(field.value.filter((_, position) => position !== index));
+    field.onChange(field.value.filter((_, itemIndex) => itemIndex !== index));
   }
 
   return (
@@ -50,9 +50,9 @@ const AttachmentField = ({ control, name = 'attachments' }) => {
 const UploadingFileRow = ({ attachment, onRemove }) => {
   const { id, localId, name, mime } = attachment;
   const isOnline = useIsOnline();
-  const status = useUploadStatusStore((statuses) => statuses[localId]);
+  const error = useUploadStatusStore((statuses) => statuses[localId]?.error);
 
-  // A failure is shown through `status`, and sending tries again.
+  // A failure is shown through `error`, and sending tries again.
   useEffect(() => {
     uploadAttachment({ id, localId, name, mime }).catch(() => {});
   }, [id, localId, name, mime, isOnline]);
@@ -61,16 +61,12 @@ const UploadingFileRow = ({ attachment, onRemove }) => {
     <View className="rounded-xl border border-line bg-card dark:border-line-dark dark:bg-card-dark">
       <FileRow
         file={attachment}
-        note={status?.error && describeUploadError(status.error)}
+        note={error && describeUploadError(error)}
         accessory={
           <IconButton variant="plain" icon="close" label={`Remove ${name}`} onPress={onRemove} />
         }
       />
-      {status?.progress === undefined ? null : (
-        <View className="px-4 pb-3">
-          <ProgressBar label={`Uploading ${name}`} percent={status.progress * 100} />
-        </View>
-      )}
+      <UploadProgress file={attachment} />
     </View>
   );
 };

@@ -27,7 +27,7 @@ const FieldFrame = ({ label, isRequired, hint, error, children }) => {
   );
 };
 
-// The error of a list field is a sparse array when single items are at fault.
+// The error of a list field is a sparse array when single items are invalid.
 const getFirstMessage = (error) =>
   error?.message ??
   error?.root?.message ??

@@ -64,10 +64,10 @@ const RecipientField = ({
   /** Turns the typed text into chips. Returns false, and shows why, if it names no recipient. */
   function commitText() {
     const addresses = parseAddresses(text);
-    const isUnderstood = addresses.length > 0 || !/[^\s,;]/.test(text);
+    const isValid = addresses.length > 0 || !/[^\s,;]/.test(text);
     if (addresses.length > 0) addValues(addresses);
-    if (!isUnderstood) setTextError({ message: describeInvalidText(text, kind) });
-    return isUnderstood;
+    if (!isValid) setTextError({ message: describeInvalidText(text, kind) });
+    return isValid;
   }
   usePendingInput(control, commitText);
 

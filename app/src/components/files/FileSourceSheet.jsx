@@ -1,5 +1,5 @@
 import { filterAttachableFiles } from '@intray/rules/attachments.js';
-import { useEffect, useState } from 'react';
+import { useLoadOnce } from '../../hooks/useLoadOnce';
 import { getDevice } from '../../services/device';
 import { showErrorToast, showWarningToast } from '../../services/toasts';
 import { releaseAttachments } from '../../services/uploads';
@@ -8,11 +8,7 @@ import ActionSheet from '../common/ActionSheet';
 /** Offers camera, album and files, and calls `onPick(files)` with those within the limits. */
 const FileSourceSheet = ({ title = 'Attach', attachedCount = 0, onPick, onClose }) => {
   const { filePicker, permissions } = getDevice();
-  const [cameraStatus, setCameraStatus] = useState(null);
-
-  useEffect(() => {
-    permissions.getStatus('camera').then(setCameraStatus);
-  }, [permissions]);
+  const { data: cameraStatus } = useLoadOnce(() => permissions.getStatus('camera'));
 
   async function takePhoto() {
     if ((await permissions.requestPermission('camera')) === 'granted')

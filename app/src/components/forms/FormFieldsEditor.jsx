@@ -18,8 +18,8 @@ const createEmptyField = () => ({
 });
 
 /** Edits the ordered field list of a report form or approval template. */
-const FormFieldsEditor = ({ control, name = 'fields' }) => {
-  const { field: controller, fieldState } = useController({ control, name });
+const FormFieldsEditor = ({ control }) => {
+  const { field: controller, fieldState } = useController({ control, name: 'fields' });
   const { value: fields, onChange } = controller;
   const [editedField, setEditedField] = useState(null);
 

@@ -4,8 +4,8 @@ import Section from '../common/Section';
 import FormFieldInputs from './FormFieldInputs';
 
 /** Shows the fields that a FormFieldsEditor on `control` holds, as members will see them. */
-const FormPreview = ({ control, name = 'fields' }) => {
-  const fields = useWatch({ control, name });
+const FormPreview = ({ control }) => {
+  const fields = useWatch({ control, name: 'fields' });
   const previewForm = useForm({ defaultValues: { values: {} } });
   return fields.length > 0 ? (
     <Section title="Preview">

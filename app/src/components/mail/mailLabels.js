@@ -6,12 +6,12 @@ const normalizedNamesByMembers = new WeakMap();
 /** Outside mail that imitates a colleague is not shown under the name that it claims. */
 export function getSenderLabel(mail, directory, company) {
   if (!mail.external) return mail.from.name;
-  if (imitatesColleague(mail, directory, company)) return 'Outside sender';
+  if (isSpoofedSender(mail, directory, company)) return 'Outside sender';
   return mail.from.name || mail.from.address || 'Unknown sender';
 }
 
 /** Tests whether the From of outside `mail` has a member's name or one of the company's domains. */
-export function imitatesColleague({ external, from }, { members }, company) {
+export function isSpoofedSender({ external, from }, { members }, company) {
   if (!external) return false;
   const name = normalizeSearchText(from.name).trim();
   const hasCompanyDomain = [from.address, name].some((text) => !isExternalAddress(text, company));

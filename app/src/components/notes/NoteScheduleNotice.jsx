@@ -1,5 +1,4 @@
-import { useAction } from '../../hooks/useAction';
-import { requestConfirmation } from '../../store/confirmationStore';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { cancelNote } from '../../store/noteStore';
 import { useCompany } from '../../store/sessionStore';
 import { formatZonedInstant } from '../../utils/format';
@@ -8,15 +7,13 @@ import NoticeStrip from '../common/NoticeStrip';
 /** Says when a scheduled note goes and lets its sender cancel it, or says that it was cancelled. */
 const NoteScheduleNotice = ({ note: { id, state, scheduledAt } }) => {
   const { timeZone } = useCompany();
-  const [confirmCancellation] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Cancel this note?',
-      message: 'It will not be sent. You can still read it under Scheduled.',
-      confirmLabel: 'Cancel note',
-      cancelLabel: 'Keep it',
-    });
-    if (isConfirmed) await cancelNote(id);
-  });
+  const confirmation = {
+    title: 'Cancel this note?',
+    message: 'It will not be sent. You can still read it under Scheduled.',
+    confirmLabel: 'Cancel note',
+    cancelLabel: 'Keep it',
+  };
+  const [confirmCancellation] = useConfirmedAction(confirmation, () => cancelNote(id));
 
   if (state === 'sent') return null;
   if (state === 'cancelled') {

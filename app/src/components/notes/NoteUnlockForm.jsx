@@ -1,14 +1,12 @@
 import { noteUnlockSchema } from '@intray/rules/notes/schemas.js';
-import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppForm, useSubmit } from '../../hooks/useAppForm';
 import { useBiometricStatus } from '../../hooks/useBiometricStatus';
 import { openScreen } from '../../services/navigation';
 import { storePin, unlockNote, unlockNoteWithBiometrics } from '../../store/notePinStore';
 import AppButton from '../common/AppButton';
-import AppText from '../common/AppText';
 import Card from '../common/Card';
-import IconTile from '../common/IconTile';
+import UnlockHeading from '../common/UnlockHeading';
 import SwitchField from '../fields/SwitchField';
 import PinField from './PinField';
 
@@ -31,15 +29,7 @@ const NoteUnlockForm = ({ noteId, onUnlock }) => {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="lock-outline" tone="brand" />
-        <View className="flex-1">
-          <AppText variant="rowTitle" role="heading">
-            Secure note
-          </AppText>
-          <AppText variant="meta">Confirm that it is you to read it</AppText>
-        </View>
-      </View>
+      <UnlockHeading title="Secure note" subtitle="Confirm that it is you to read it" />
       {hasStoredPin ? (
         <AppButton
           icon="fingerprint"

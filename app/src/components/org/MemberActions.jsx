@@ -2,7 +2,7 @@ import { toDialString } from '@intray/rules/org/phoneNumbers.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
-import { callMember, saveMemberContact, textMember } from '../../services/memberContact';
+import { callMember, saveMemberContact, openSmsComposer } from '../../services/memberContact';
 import { openScreen } from '../../services/navigation';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -28,7 +28,7 @@ const MemberActions = ({ member }) => {
           icon="message-text-outline"
           tone="action"
           disabled={hasNoPhone}
-          onPress={() => textMember(member)}
+          onPress={() => openSmsComposer(member)}
         />
         <ActionTile
           label="Save contact"

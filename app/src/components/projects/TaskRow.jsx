@@ -1,9 +1,8 @@
-import { getZonedDate } from '@intray/rules/dates.js';
 import { isTaskDone } from '@intray/rules/projects/tasks.js';
 import { View } from 'react-native';
 import { TASK_STATUS_OPTIONS } from '../../constants/taskStatuses';
 import { showToast } from '../../services/toasts';
-import { useCompany } from '../../store/sessionStore';
+import { getCompanyToday } from '../../store/sessionStore';
 import { updateTask } from '../../store/taskStore';
 import { formatPlainDate } from '../../utils/format';
 import AppText from '../common/AppText';
@@ -48,8 +47,7 @@ const TaskRow = ({ task, caption, onPress }) => {
 };
 
 const DueDateText = ({ task }) => {
-  const today = getZonedDate(new Date(), useCompany().timeZone);
-  const { text, tone } = describeDueDate(task, today);
+  const { text, tone } = describeDueDate(task, getCompanyToday());
   return (
     <>
       {' · '}

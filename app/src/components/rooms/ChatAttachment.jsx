@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { useInlinePhoto } from '../../hooks/rooms/useInlinePhoto';
-import { useUploadStatusStore } from '../../services/uploads';
-import ProgressBar from '../common/ProgressBar';
 import Touchable from '../common/Touchable';
 import FilePreview from '../files/FilePreview';
 import FileRow from '../files/FileRow';
+import UploadProgress from '../files/UploadProgress';
 
 /** `file` is a server file, or a picked file that is still waiting to be sent. */
 const ChatAttachment = ({ file }) => {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const progress = useUploadStatusStore((statuses) => statuses[file.localId]?.progress);
   const photo = useInlinePhoto(file);
   const openPreview = () => setIsPreviewOpen(true);
 
@@ -35,11 +33,7 @@ const ChatAttachment = ({ file }) => {
       ) : (
         <FileRow file={file} trailing={null} {...(file.id && { onPress: openPreview })} />
       )}
-      {progress === undefined ? null : (
-        <View className="px-4 pb-3">
-          <ProgressBar label={`Uploading ${file.name}`} percent={progress * 100} />
-        </View>
-      )}
+      <UploadProgress file={file} />
       {isPreviewOpen ? <FilePreview file={file} onClose={() => setIsPreviewOpen(false)} /> : null}
     </View>
   );

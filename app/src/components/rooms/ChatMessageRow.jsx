@@ -1,4 +1,4 @@
-import { format, isSameDay, isSameMinute, isToday, isYesterday } from 'date-fns';
+import { format, isSameDay, isSameMinute } from 'date-fns';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { retryQueuedEntry } from '../../services/sendQueue';
@@ -6,7 +6,7 @@ import { useDirectory } from '../../store/directoryStore';
 import { discardQueuedMessage } from '../../store/rooms/messageQueue';
 import { useCurrentMember } from '../../store/sessionStore';
 import { PILL_TONE_CLASSES } from '../../theme/tones';
-import { formatPlainDate } from '../../utils/format';
+import { formatDayHeading } from '../../utils/format';
 import AppButton from '../common/AppButton';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
@@ -81,11 +81,6 @@ function getStatusText(message, nextMessage) {
     !nextMessage.queueEntryId &&
     isSameMinute(nextMessage.sentAt, message.sentAt);
   return nextShowsSameTime ? '' : format(message.sentAt, 'HH:mm');
-}
-
-function formatDayHeading(instant) {
-  if (isToday(instant)) return 'Today';
-  return isYesterday(instant) ? 'Yesterday' : formatPlainDate(format(instant, 'yyyy-MM-dd'));
 }
 
 export default memo(ChatMessageRow);

@@ -1,8 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { filesApi } from '../../api/files';
+import { useState } from 'react';
 import { useMountEffect } from '../../hooks/useMountEffect';
-import { getDevice } from '../../services/device';
-import { connectionEvents } from '../../store/connectionStore';
+import { readRemoteFileAsBase64 } from '../../services/remoteFiles';
+import { useResyncEffect } from '../useResyncEffect';
 
 /** Returns the inline images of `mail` as data: URLs by file id. Failed ones load on reconnect. */
 export function useInlineImages(mail) {
@@ -16,17 +15,12 @@ export function useInlineImages(mail) {
     setUrlsByFileId((urls) => ({ ...urls, ...Object.fromEntries(entries) }));
   }
 
-  const handleReconnect = useEffectEvent(loadMissingImages);
-  useEffect(() => connectionEvents.addListener('catchUp', () => handleReconnect()), []);
+  useResyncEffect(loadMissingImages);
   useMountEffect(loadMissingImages);
 
   return urlsByFileId;
 }
 
 async function downloadImage(file) {
-  const { downloads } = getDevice();
-  const { uri } = await filesApi.downloadFile(file);
-  const base64 = await downloads.readBase64(uri);
-  downloads.deleteDownload(uri);
-  return [file.id, `data:${file.mime};base64,${base64}`];
+  return [file.id, `data:${file.mime};base64,${await readRemoteFileAsBase64(file)}`];
 }

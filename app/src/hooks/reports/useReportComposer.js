@@ -7,7 +7,7 @@ import { goBackIfFocused, openScreen } from '../../services/navigation';
 import { showToast, showWarningToast } from '../../services/toasts';
 import { requestConfirmation } from '../../store/confirmationStore';
 import { reportDrafts, submitReport } from '../../store/reports/reportDraftStore';
-import { MAIL_OPTION_NAMES } from '../../utils/reportComposerValues';
+import { MAIL_OPTION_NAMES } from '../../utils/mailFormValues';
 import { useAppForm, useSubmit } from '../useAppForm';
 import { useDraft } from '../useDraft';
 

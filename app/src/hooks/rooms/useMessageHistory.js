@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { onServerEvent } from '../../services/socket';
+import { addServerEventListener } from '../../services/socket';
 import { loadNewerMessages, loadOlderMessages, messageStore } from '../../store/rooms/messageStore';
 import { hasNewerMessages, hasOlderMessages } from '../../utils/messageHistory';
 import { useAction } from '../useAction';
@@ -33,9 +33,9 @@ export function useMessageHistory(roomId, messageId) {
   };
 }
 
-// A message that arrives while a catch-up is in flight may be in neither the history nor the response.
+// A message that arrives while a refresh is in flight may be in neither the history nor the response.
 const refreshOnGap = (params) =>
-  onServerEvent('message.new', (message) => {
+  addServerEventListener('message.new', (message) => {
     if (message.roomId !== params.roomId) return;
     const history = messageStore.getData(params);
     if (!history || hasNewerMessages(history)) messageStore.refresh(params);

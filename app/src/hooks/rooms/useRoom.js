@@ -4,6 +4,6 @@ import { useCachedData } from '../useCachedData';
 /** Like `useCachedData` for one room. Until that loads, as when offline, the list's copy is used. */
 export function useRoom(roomId) {
   const source = useCachedData(roomStore, { id: roomId });
-  const isGone = source.error?.status === 404;
-  return { ...source, data: isGone ? undefined : (source.data ?? findListedRoom(roomId)) };
+  const isNotFound = source.error?.status === 404;
+  return { ...source, data: isNotFound ? undefined : (source.data ?? findListedRoom(roomId)) };
 }

@@ -18,7 +18,6 @@ const EMPTY_NOTICE = {
 const AuditLogScreen = () => (
   <Screen title="Audit log">
     <PagedList
-      tabIndex={0}
       list={usePagedList(auditLogStore)}
       empty={EMPTY_NOTICE}
       renderItem={(entry) => <AuditEntryCard entry={entry} />}

@@ -59,7 +59,7 @@ const ApprovalsScreen = ({ navigation, route }) => {
   // Caches the templates, so that a document can be started offline later.
   useCachedData(approvalTemplateStore);
 
-  // A draft on this device takes the place of the document that it edits.
+  // A draft on this device replaces the document that it edits.
   const items = [
     ...drafts.map((draft) => ({ id: draft.id, draft })),
     ...list.items.filter((item) => !drafts.some((draft) => draft.id === item.id)),

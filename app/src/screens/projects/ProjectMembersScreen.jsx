@@ -1,52 +1,35 @@
 import { canRemoveProjectMember } from '@intray/rules/projects/members.js';
-import { useState } from 'react';
-import Avatar from '../../components/common/Avatar';
 import IconButton from '../../components/common/IconButton';
-import ListRow from '../../components/common/ListRow';
-import Loaded from '../../components/common/Loaded';
 import RowGroup from '../../components/common/RowGroup';
-import Screen from '../../components/common/Screen';
 import ScrollBody from '../../components/common/ScrollBody';
 import StatePill from '../../components/common/StatePill';
+import MemberListScreen from '../../components/org/MemberListScreen';
+import ProfileLinkRow from '../../components/org/ProfileLinkRow';
 import AddProjectMembersSheet from '../../components/projects/AddProjectMembersSheet';
 import { useCachedData } from '../../hooks/useCachedData';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { openScreen } from '../../services/navigation';
 import { useDirectory } from '../../store/directoryStore';
 import { projectStore, removeProjectMember } from '../../store/projectStore';
 import { useCurrentMember } from '../../store/sessionStore';
 
-const ProjectMembersScreen = ({ route }) => {
-  const source = useCachedData(projectStore, route.params.id);
-  const [isAdding, setIsAdding] = useState(false);
-  const addButton = (
-    <IconButton
-      variant="primary"
-      icon="account-plus"
-      label="Add members"
-      onPress={() => setIsAdding(true)}
-    />
-  );
-
-  return (
-    <Screen title="Members" subtitle={source.data?.name} actions={source.data && addButton}>
-      <Loaded source={source}>
-        {(project) => (
-          <ScrollBody onRefresh={source.refresh}>
-            <RowGroup>
-              {project.memberIds.map((memberId) => (
-                <ProjectMemberRow key={memberId} project={project} memberId={memberId} />
-              ))}
-            </RowGroup>
-            {isAdding ? (
-              <AddProjectMembersSheet project={project} onClose={() => setIsAdding(false)} />
-            ) : null}
-          </ScrollBody>
-        )}
-      </Loaded>
-    </Screen>
-  );
-};
+const ProjectMembersScreen = ({ route }) => (
+  <MemberListScreen
+    source={useCachedData(projectStore, route.params.id)}
+    renderAddSheet={(project, onClose) => (
+      <AddProjectMembersSheet project={project} onClose={onClose} />
+    )}
+  >
+    {(project) => (
+      <ScrollBody onRefresh={() => projectStore.refresh(project.id)}>
+        <RowGroup>
+          {project.memberIds.map((memberId) => (
+            <ProjectMemberRow key={memberId} project={project} memberId={memberId} />
+          ))}
+        </RowGroup>
+      </ScrollBody>
+    )}
+  </MemberListScreen>
+);
 
 const ProjectMemberRow = ({ project, memberId }) => {
   const { getMember, describeMember } = useDirectory();
@@ -65,12 +48,10 @@ const ProjectMemberRow = ({ project, memberId }) => {
   );
 
   return (
-    <ListRow
-      title={member.name}
+    <ProfileLinkRow
+      memberId={memberId}
       subtitle={describeMember(member)}
-      leading={<Avatar name={member.name} />}
       trailing={memberId === project.createdBy ? <StatePill label="Creator" tone="brand" /> : null}
-      onPress={() => openScreen('Member', { id: memberId })}
       accessory={
         isRemovable ? (
           <IconButton

@@ -9,10 +9,9 @@ import ListRow from '../../components/common/ListRow';
 import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import PeriodSheet from '../../components/reports/PeriodSheet';
-import { useAction } from '../../hooks/useAction';
 import { useCompanyDate } from '../../hooks/useCompanyDate';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { usePagedList } from '../../hooks/usePagedList';
-import { requestConfirmation } from '../../store/confirmationStore';
 import {
   addAwayPeriod,
   awayPeriodStore,
@@ -63,14 +62,12 @@ const AwayDatesScreen = () => {
 
 const AwayPeriodCard = ({ period, isPast }) => {
   const title = formatPeriod(period);
-  const [deletePeriod] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete these away dates?',
-      message: `Daily reports are due again for ${title}.`,
-      confirmLabel: 'Delete',
-    });
-    if (isConfirmed) await deleteAwayPeriod(period.id);
-  });
+  const confirmation = {
+    title: 'Delete these away dates?',
+    message: `Daily reports are due again for ${title}.`,
+    confirmLabel: 'Delete',
+  };
+  const [deletePeriod] = useConfirmedAction(confirmation, () => deleteAwayPeriod(period.id));
   return (
     <Card isPadded={false} className="mx-4 mb-3">
       <ListRow

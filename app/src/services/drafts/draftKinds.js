@@ -10,7 +10,7 @@ const draftKindsByName = new Map();
 
 export const getDraftKind = (kind) => draftKindsByName.get(kind);
 
-connectionEvents.addListener('catchUp', () => {
+connectionEvents.addListener('resync', () => {
   for (const draft of listDrafts()) getDraftKind(draft.kind).reconcileDraft(draft);
 });
 

@@ -1,7 +1,7 @@
 import { connectionEvents } from '../../store/connectionStore';
 import { AppError, createConnectionError } from '../../utils/errors';
 import { getDevice } from '../device';
-import { onServerEvent, sendSocketRequest } from '../socket';
+import { addServerEventListener, sendSocketRequest } from '../socket';
 import {
   enableTracks,
   findTrack,
@@ -26,9 +26,9 @@ export function startCall(roomId, store) {
   const runAfterJoin = (handleEvent) => (data) =>
     joined.then(() => (isClosed ? undefined : handleEvent(data))).catch(failCall);
 
-  addCleanup(onServerEvent('meeting.updated', runAfterJoin(applyMeetingUpdate)));
+  addCleanup(addServerEventListener('meeting.updated', runAfterJoin(applyMeetingUpdate)));
   addCleanup(
-    onServerEvent(
+    addServerEventListener(
       'meeting.signal',
       runAfterJoin((signal) => mesh.receiveSignal(signal)),
     ),

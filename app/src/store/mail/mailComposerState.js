@@ -1,8 +1,8 @@
 import { AppError, isRetryableError } from '../../utils/errors';
 import {
-  createDraftValues,
+  createMailDraftValues,
   createNewMailValues,
-  createResponseValues,
+  createMailResponseValues,
 } from '../../utils/mailFormValues';
 import { getAccount } from '../sessionStore';
 import { mailDrafts } from './mailDraftStore';
@@ -16,7 +16,7 @@ export async function loadMailComposerState({ id, sourceId, mode, to }) {
   const values = createNewMailValues({ to, signature });
   if (!sourceId) return { values };
   const source = await mailStore.loadData(sourceId);
-  return { values: { ...values, ...createResponseValues(source, mode, getAccount().member) } };
+  return { values: { ...values, ...createMailResponseValues(source, mode, getAccount().member) } };
 }
 
 async function loadDraft(id) {
@@ -25,7 +25,7 @@ async function loadDraft(id) {
   const localDraft = mailDrafts.getDraft(id);
   if (localDraft) return { values: { ...localDraft.values, password: '' }, serverCopy };
   if (!serverCopy) throw new AppError({ status: 404, message: 'This draft has been deleted' });
-  return { values: createDraftValues(serverCopy), serverCopy };
+  return { values: createMailDraftValues(serverCopy), serverCopy };
 }
 
 async function loadServerCopy(id) {

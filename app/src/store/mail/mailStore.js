@@ -4,13 +4,13 @@ import { createStoreGroup } from '../createStoreGroup';
 import { homeStore } from '../homeStore';
 
 /** The server gives secure content to its sender and approver, but no store may hold it. */
-export const withoutSecureContent = (mail) =>
+export const omitSecureContent = (mail) =>
   mail.secure ? { ...mail, body: null, html: null, attachments: [], attachmentIds: [] } : mail;
 
 /** Single mails by id. */
 export const mailStore = createCachedStore({
   name: 'mail',
-  load: async (id) => withoutSecureContent(await mailApi.getMail(id)),
+  load: async (id) => omitSecureContent(await mailApi.getMail(id)),
   refreshOn: ['mail.changed'],
 });
 
@@ -20,7 +20,7 @@ export const mailReviewStore = createCachedStore({
   async load(id) {
     const review = await mailApi.getReview(id);
     if (!review.mail?.secure) return review;
-    return { ...review, mail: withoutSecureContent(review.mail), previous: null };
+    return { ...review, mail: omitSecureContent(review.mail), previous: null };
   },
   refreshOn: ['mail.changed'],
 });

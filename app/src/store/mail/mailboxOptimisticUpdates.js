@@ -1,4 +1,4 @@
-import { homeStore } from '../homeStore';
+import { adjustHomeCount } from '../homeStore';
 import { coversMail, getRowKey, matchesFilter, sortNewestFirst, sumField } from './mailboxRows';
 import { conversationStore, mailFolderStore, mailListStore } from './mailboxStore';
 
@@ -116,20 +116,18 @@ const createCountDeltas = (rows, sign) =>
 
 /** `deltas` are `{folder, total, unread}`. */
 function adjustCounts(deltas) {
-  function addDeltas(count, folderId, field) {
-    const folderDeltas = deltas.filter((delta) => delta.folder === folderId);
-    return Math.max(0, count + sumField(folderDeltas, field));
-  }
+  const sumDeltas = (folderId, field) =>
+    sumField(
+      deltas.filter((delta) => delta.folder === folderId),
+      field,
+    );
 
   mailFolderStore.updateAllData((folders) =>
     folders.map((folder) => ({
       ...folder,
-      total: addDeltas(folder.total, folder.id, 'total'),
-      unread: addDeltas(folder.unread, folder.id, 'unread'),
+      total: Math.max(0, folder.total + sumDeltas(folder.id, 'total')),
+      unread: Math.max(0, folder.unread + sumDeltas(folder.id, 'unread')),
     })),
   );
-  homeStore.updateAllData((summary) => ({
-    ...summary,
-    unreadMail: addDeltas(summary.unreadMail, 'inbox', 'unread'),
-  }));
+  adjustHomeCount('unreadMail', sumDeltas('inbox', 'unread'));
 }

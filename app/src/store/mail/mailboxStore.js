@@ -7,7 +7,7 @@ import { createListStore } from '../createListStore';
 import { createStoreGroup } from '../createStoreGroup';
 import { homeStore } from '../homeStore';
 import { getRowKey } from './mailboxRows';
-import { withoutSecureContent } from './mailStore';
+import { omitSecureContent } from './mailStore';
 
 /** By `{folder, filter, q}`. A row with `isConversation` also stands for the earlier mail in it. */
 export const mailListStore = createListStore({
@@ -31,7 +31,7 @@ export const mailFolderStore = createCachedStore({
 });
 
 // Prefetched, so that the Inbox shows at once, and offline, even if it has not been opened.
-connectionEvents.addListener('catchUp', () => {
+connectionEvents.addListener('resync', () => {
   mailListStore.refresh({ folder: 'inbox' });
   mailFolderStore.refresh();
 });
@@ -69,5 +69,5 @@ async function fetchConversationPage({ id, cursor }) {
     items = [...items, ...page.items];
     nextCursor = page.nextCursor;
   }
-  return { items: items.map(withoutSecureContent), nextCursor };
+  return { items: items.map(omitSecureContent), nextCursor };
 }

@@ -1,20 +1,13 @@
 import { awayDatesApi } from '../../api/awayDates';
-import { assertOnline } from '../connectionStore';
 import { createListStore } from '../createListStore';
+import { createStoreGroup } from '../createStoreGroup';
 
 export const awayPeriodStore = createListStore({
   name: 'awayPeriods',
   fetchPage: awayDatesApi.listPeriods,
 });
 
-export async function addAwayPeriod(period) {
-  assertOnline();
-  await awayDatesApi.addPeriod(period);
-  await awayPeriodStore.refresh();
-}
+const { defineWrite } = createStoreGroup([awayPeriodStore]);
 
-export async function deleteAwayPeriod(id) {
-  assertOnline();
-  await awayDatesApi.deletePeriod(id);
-  await awayPeriodStore.refresh();
-}
+export const addAwayPeriod = defineWrite(awayDatesApi.addPeriod);
+export const deleteAwayPeriod = defineWrite(awayDatesApi.deletePeriod);

@@ -1,15 +1,14 @@
-import { getZonedDate } from '@intray/rules/dates.js';
 import { randomUUID } from 'expo-crypto';
 import { AppError } from '../../utils/errors';
 import {
-  createBlankValues,
-  createCopyValues,
-  createEditValues,
-  fromServerDraft,
+  createBlankReportValues,
+  createReportCopyValues,
+  createReportDraftValues,
+  createReportEditValues,
   toFormSnapshot,
 } from '../../utils/reportComposerValues';
 import { getDirectory } from '../directoryStore';
-import { getAccount } from '../sessionStore';
+import { getCompanyToday } from '../sessionStore';
 import { reportDrafts } from './reportDraftStore';
 import { reportFormStore } from './reportFormStore';
 import { lastReportIdStore, reportDetailStore } from './reportStore';
@@ -18,7 +17,7 @@ import { reportOverviewStore } from './reportTeamStore';
 /** Resolves to the `{id, values, version}` that the composer opens with for its route `params`. */
 export async function loadReportComposerState(params) {
   if (params.id) return loadDraft(params.id);
-  const reportDate = params.reportDate ?? getZonedDate(new Date(), getAccount().company.timeZone);
+  const reportDate = params.reportDate ?? getCompanyToday();
   return { id: randomUUID(), values: await loadNewValues({ ...params, reportDate }) };
 }
 
@@ -37,25 +36,30 @@ async function loadDraft(id) {
   });
   if (reportDrafts.getDraft(id)) return localDraft;
   if (!serverDraft) throw new AppError({ status: 404, message: 'This draft is gone' });
-  return { id, version: serverDraft.version, values: fromServerDraft(serverDraft) };
+  return { id, version: serverDraft.version, values: createReportDraftValues(serverDraft) };
 }
 
 async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...params }) {
-  if (editedReportId) return createEditValues(await reportDetailStore.loadData(editedReportId));
+  if (editedReportId)
+    return createReportEditValues(await reportDetailStore.loadData(editedReportId));
   if (!copiedReportId) return loadDefaultValues({ ...params, reportDate });
   const report = await reportDetailStore.loadData(copiedReportId);
   const internalRecipientIds = report.internalRecipientIds.filter(
     (id) => getDirectory().getMember(id).active,
   );
   const form = await loadForm(report.formId);
-  return createCopyValues(report, { form: toFormSnapshot(form), reportDate, internalRecipientIds });
+  return createReportCopyValues(report, {
+    form: toFormSnapshot(form),
+    reportDate,
+    internalRecipientIds,
+  });
 }
 
 async function loadDefaultValues({ type = 'daily', formId, reportDate }) {
   const overview = type === 'daily' ? await loadOverview() : undefined;
   const openDuty = overview?.duties.find((duty) => !duty.reportId);
   const form = await loadForm(formId ?? openDuty?.formId ?? overview?.usualFormId);
-  return createBlankValues({
+  return createBlankReportValues({
     type: form?.type ?? type,
     form: form?.isRetired ? null : toFormSnapshot(form),
     reportDate,

@@ -1,6 +1,7 @@
 import { reportsApi } from '../../api/reports';
 import { defineQueuedAction } from '../../services/sendQueue';
 import { ignoreNotFound } from '../../utils/errors';
+import { createStoreGroup } from '../createStoreGroup';
 import { getAccount } from '../sessionStore';
 import { reportDetailStore, reportListStore } from './reportStore';
 import { teamDayStore } from './reportTeamStore';
@@ -14,7 +15,7 @@ const queueMarkRead = defineQueuedAction('report.markRead', {
 
 const queueConfirm = defineQueuedAction('report.confirm', {
   send: reportsApi.confirmReport,
-  onRefused: () => [reportDetailStore, ...LIST_STORES].forEach((store) => store.refreshWatched()),
+  onRefused: createStoreGroup([reportDetailStore, ...LIST_STORES]).refreshStores,
 });
 
 export function markReportRead({ id, version }) {

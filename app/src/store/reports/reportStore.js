@@ -1,6 +1,6 @@
 import { EXPORT_FILE, EXPORT_SIZE_MESSAGE } from '@intray/rules/reports/exportFile.js';
 import { reportsApi } from '../../api/reports';
-import { shareRemoteFile } from '../../services/fileSharing';
+import { shareRemoteFile } from '../../services/remoteFiles';
 import { AppError } from '../../utils/errors';
 import { assertOnline } from '../connectionStore';
 import { createCachedStore } from '../createCachedStore';

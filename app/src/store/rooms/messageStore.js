@@ -1,6 +1,6 @@
 import { DEFAULT_PAGE_SIZE } from '@intray/rules/limits.js';
 import { roomsApi } from '../../api/rooms';
-import { onServerEvent } from '../../services/socket';
+import { addServerEventListener } from '../../services/socket';
 import {
   areContiguous,
   extendHistory,
@@ -19,7 +19,7 @@ export const messageStore = createCachedStore({
     messageId ? undefined : { ...history, messages: history.messages.slice(-DEFAULT_PAGE_SIZE) },
 });
 
-onServerEvent('message.new', storeMessage);
+addServerEventListener('message.new', storeMessage);
 
 export function storeMessage(message) {
   const addition = { messages: [message], lastSequence: message.sequence };

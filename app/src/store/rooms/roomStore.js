@@ -3,7 +3,7 @@ import { defineQueuedAction } from '../../services/sendQueue';
 import { assertOnline } from '../connectionStore';
 import { createCachedStore } from '../createCachedStore';
 import { createListStore } from '../createListStore';
-import { homeStore } from '../homeStore';
+import { adjustHomeCount } from '../homeStore';
 
 export const roomListStore = createListStore({
   name: 'rooms',
@@ -50,8 +50,5 @@ function clearUnreadCount({ id, unreadCount }) {
   roomListStore.updateItems((rooms) =>
     rooms.map((room) => (room.id === id ? { ...room, unreadCount: 0 } : room)),
   );
-  homeStore.updateAllData((summary) => ({
-    ...summary,
-    unreadMessages: Math.max(0, summary.unreadMessages - unreadCount),
-  }));
+  adjustHomeCount('unreadMessages', -unreadCount);
 }

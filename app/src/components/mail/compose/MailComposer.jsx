@@ -1,3 +1,4 @@
+import { RECIPIENT_FIELDS } from '@intray/rules/mail/recipients.js';
 import { useMailSubmit } from '../../../hooks/mail/useMailSubmit';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { useMountEffect } from '../../../hooks/useMountEffect';
@@ -37,7 +38,7 @@ const MailComposer = ({ id, initialValues, serverCopy, sendNow }) => {
         <AttachmentField control={control} />
       </ScrollBody>
       <FooterBar>
-        <MailOptionsField form={form} recipientFields={['to', 'cc', 'bcc']} className="flex-1" />
+        <MailOptionsField form={form} recipientFields={RECIPIENT_FIELDS} className="flex-1" />
         <AppButton icon="send" label="Send" isLoading={isSubmitting} onPress={submit} />
       </FooterBar>
     </Screen>

@@ -16,15 +16,15 @@ const MailAddressDetails = ({ mail }) => {
     }));
   return (
     <View className="gap-2 rounded-xl border border-line p-3 dark:border-line-dark">
-      <AddressField label="From" contacts={[{ ...mail.from, isExternal: mail.external }]} />
+      <AddressRow label="From" contacts={[{ ...mail.from, isExternal: mail.external }]} />
       {Object.entries(LABELS_BY_FIELD).map(([field, label]) => (
-        <AddressField key={field} label={label} contacts={listContacts(field)} />
+        <AddressRow key={field} label={label} contacts={listContacts(field)} />
       ))}
     </View>
   );
 };
 
-const AddressField = ({ label, contacts }) =>
+const AddressRow = ({ label, contacts }) =>
   contacts.length > 0 ? (
     <View className="flex-row gap-2">
       <AppText tone="secondary" className="min-w-14">

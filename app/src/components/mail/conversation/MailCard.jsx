@@ -5,7 +5,7 @@ import Card from '../../common/Card';
 import NoticeStrip from '../../common/NoticeStrip';
 import AttachmentList from '../../files/AttachmentList';
 import MailHtmlBody from '../html/MailHtmlBody';
-import { getSenderLabel, imitatesColleague } from '../mailLabels';
+import { getSenderLabel, isSpoofedSender } from '../mailLabels';
 import MailStatusCard from '../status/MailStatusCard';
 import CollapsedMailCard from './CollapsedMailCard';
 import MailCardHeader from './MailCardHeader';
@@ -43,7 +43,7 @@ const MailCard = ({ mail, startsExpanded, isCollapsible, unlockedMails, onAction
           onCollapse={isCollapsible ? () => setIsExpanded(false) : undefined}
           onAction={onAction}
         />
-        {imitatesColleague(mail, directory, company) ? (
+        {isSpoofedSender(mail, directory, company) ? (
           <NoticeStrip
             icon="shield-alert"
             tone="danger"

@@ -1,9 +1,7 @@
 import { mailUnlockSchema } from '@intray/rules/mail/schemas.js';
-import { View } from 'react-native';
 import { useAppForm, useSubmit } from '../../../hooks/useAppForm';
 import AppButton from '../../common/AppButton';
-import AppText from '../../common/AppText';
-import IconTile from '../../common/IconTile';
+import UnlockHeading from '../../common/UnlockHeading';
 import PasswordField from '../../fields/PasswordField';
 
 const MailUnlockForm = ({ hint, onUnlock }) => {
@@ -16,15 +14,7 @@ const MailUnlockForm = ({ hint, onUnlock }) => {
 
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <IconTile icon="lock-outline" tone="brand" />
-        <View className="flex-1">
-          <AppText variant="rowTitle" role="heading">
-            Secure mail
-          </AppText>
-          <AppText variant="meta">Enter the password that the sender gave you</AppText>
-        </View>
-      </View>
+      <UnlockHeading title="Secure mail" subtitle="Enter the password that the sender gave you" />
       <PasswordField
         control={form.control}
         name="password"

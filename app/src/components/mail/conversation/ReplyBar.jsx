@@ -8,7 +8,7 @@ import { listReplyActions } from './replyActions';
 // More buttons with icons do not fit a small phone.
 const MAX_BUTTON_COUNT_WITH_ICONS = 2;
 
-/** Answers the newest released one of `mails`. It gives way to the password field's keyboard. */
+/** Answers the newest released one of `mails`. It is hidden while the keyboard is open. */
 const ReplyBar = ({ mails }) => {
   const member = useCurrentMember();
   const isKeyboardVisible = useIsKeyboardVisible();

@@ -1,7 +1,7 @@
 import { listRecipients } from '@intray/rules/mail/recipients.js';
 import { getReplyAllRecipients, getReplyRecipients } from '@intray/rules/mail/replies.js';
 import { openScreen } from '../../../services/navigation';
-import { mailStore, withoutSecureContent } from '../../../store/mail/mailStore';
+import { mailStore, omitSecureContent } from '../../../store/mail/mailStore';
 
 /** Returns `{label, icon, onPress}` for each way in which `member` can answer the released `mail`. */
 export function listReplyActions(mail, member) {
@@ -24,6 +24,6 @@ export function listReplyActions(mail, member) {
 
 // The composer reads its source from mailStore, which offline has only what is put there.
 function openComposer(mail, mode) {
-  mailStore.setData(mail.id, withoutSecureContent(mail));
+  mailStore.setData(mail.id, omitSecureContent(mail));
   openScreen('MailCompose', { sourceId: mail.id, mode });
 }

@@ -34,7 +34,7 @@ const HtmlBodyContent = ({ mail }) => {
 
   function handleMessage(text) {
     const message = JSON.parse(text);
-    if (message.url) openMailLink(message.url).catch(warnOfBrokenLink);
+    if (message.url) openMailLink(message.url).catch(showBrokenLinkToast);
     else setHeight(Math.min(Math.max(message.height, 1), MAX_HEIGHT));
   }
 
@@ -65,6 +65,6 @@ const HtmlBodyContent = ({ mail }) => {
   );
 };
 
-const warnOfBrokenLink = () => showWarningToast('This link cannot be opened');
+const showBrokenLinkToast = () => showWarningToast('This link cannot be opened');
 
 export default MailHtmlBody;

@@ -8,11 +8,8 @@ import OptionSheet from '../../fields/OptionSheet';
 import PickerButton from '../../fields/PickerButton';
 import SwitchRow from '../../fields/SwitchRow';
 
-const ApproverOption = ({
-  control,
-  options: { getFieldName, needsApproval, needsPolicyApproval },
-}) => {
-  const { field, fieldState } = useController({ control, name: getFieldName('approverId') });
+const ApproverOption = ({ control, options: { needsApproval, needsPolicyApproval } }) => {
+  const { field, fieldState } = useController({ control, name: 'approverId' });
   const [isPicking, setIsPicking] = useState(false);
   const { externalMailApproverIds } = useCompany();
   const sender = useCurrentMember();

@@ -13,21 +13,15 @@ import SecureOption from './SecureOption';
 
 /**
  * A sentence on what will happen to a mail. A tap opens the Secure, Scheduled and approval options,
- * which `form` holds as DEFAULT_MAIL_OPTIONS. See `useMailOptions` for the other props.
+ * which `form` holds as DEFAULT_MAIL_OPTIONS. See `useMailOptions` for `recipientFields`.
  */
-const MailOptionsField = ({
-  form,
-  namePrefix = '',
-  recipientFields,
-  title = 'Options',
-  className = '',
-}) => {
-  const options = useMailOptions(form, namePrefix, recipientFields);
+const MailOptionsField = ({ form, recipientFields, title = 'Options', className = '' }) => {
+  const options = useMailOptions(form, recipientFields);
   const { errorMessage, submitCount, sentence } = options;
   const [isOpen, setIsOpen] = useState(false);
   const [submitCountAtClose, setSubmitCountAtClose] = useState(0);
 
-  // A submit that fails on an option opens the sheet, which then stays open while it is mended.
+  // A submit that fails on an option opens the sheet, which then stays open during the edit.
   if (errorMessage && submitCount > submitCountAtClose && !isOpen) setIsOpen(true);
 
   function openSheet() {
@@ -63,14 +57,14 @@ const MailOptionsField = ({
       {isOpen ? (
         <Sheet
           title={title}
-          // The field at fault may be scrolled out of view.
+          // The invalid field may be scrolled out of view.
           subtitle={errorMessage ?? sentence}
           onClose={closeSheet}
           footer={<AppButton label="Done" onPress={closeSheet} className="flex-1" />}
         >
           <SecureOption form={form} options={options} />
           <Divider />
-          <SendTimeField control={form.control} name={options.getFieldName('scheduledAt')} />
+          <SendTimeField control={form.control} name="scheduledAt" />
           <Divider />
           <ApproverOption control={form.control} options={options} />
         </Sheet>

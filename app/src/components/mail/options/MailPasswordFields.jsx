@@ -9,12 +9,12 @@ import TextField from '../../fields/TextField';
 const NEW_PASSWORD_HINT = `${MIN_MAIL_PASSWORD_LENGTH} to ${MAX_MAIL_PASSWORD_LENGTH} characters. Tell it to the recipients another way, such as by phone. It is not shown again.`;
 
 /** A secure mail's password, with a generator, and its hint. */
-const MailPasswordFields = ({ form, namePrefix = '', isOptional }) => {
+const MailPasswordFields = ({ form, isOptional }) => {
   const [generatedCount, setGeneratedCount] = useState(0);
 
   function fillGeneratedPassword() {
     const password = generatePassword(getRandomValues(new Uint8Array(PASSWORD_RANDOM_BYTE_COUNT)));
-    form.setValue(`${namePrefix}password`, password, { shouldValidate: true, shouldDirty: true });
+    form.setValue('password', password, { shouldValidate: true, shouldDirty: true });
     setGeneratedCount(generatedCount + 1);
   }
 
@@ -25,7 +25,7 @@ const MailPasswordFields = ({ form, namePrefix = '', isOptional }) => {
         key={generatedCount}
         isInitiallyRevealed={generatedCount > 0}
         control={form.control}
-        name={`${namePrefix}password`}
+        name="password"
         label="Mail password"
         hint={isOptional ? 'Leave it empty to keep the current password.' : NEW_PASSWORD_HINT}
         isRequired={!isOptional}
@@ -39,7 +39,7 @@ const MailPasswordFields = ({ form, namePrefix = '', isOptional }) => {
       />
       <TextField
         control={form.control}
-        name={`${namePrefix}hint`}
+        name="hint"
         label="Hint"
         icon="lightbulb-outline"
         placeholder="Optional"

@@ -9,15 +9,13 @@ const LINK_DAY_OPTIONS = LINK_DAY_CHOICES.map((value) => ({
   label: formatCount(value, 'day'),
 }));
 
-const SecureOption = ({ form, options: { namePrefix, getFieldName, secure, hasOutsider } }) => {
-  const [hasPassword, isSecureReply] = form.getValues(
-    ['hasPassword', 'isSecureReply'].map(getFieldName),
-  );
+const SecureOption = ({ form, options: { secure, isExternal } }) => {
+  const [hasPassword, isSecureReply] = form.getValues(['hasPassword', 'isSecureReply']);
   return (
     <>
       <SwitchField
         control={form.control}
-        name={getFieldName('secure')}
+        name="secure"
         icon="lock-outline"
         tone="brand"
         label="Secure"
@@ -28,13 +26,11 @@ const SecureOption = ({ form, options: { namePrefix, getFieldName, secure, hasOu
             : 'A password locks the message and files. Colleagues still see the subject.'
         }
       />
-      {secure ? (
-        <MailPasswordFields form={form} namePrefix={namePrefix} isOptional={hasPassword} />
-      ) : null}
-      {secure && hasOutsider ? (
+      {secure ? <MailPasswordFields form={form} isOptional={hasPassword} /> : null}
+      {secure && isExternal ? (
         <ChoiceField
           control={form.control}
-          name={getFieldName('linkDays')}
+          name="linkDays"
           label="Outside recipients get a link that lasts"
           options={LINK_DAY_OPTIONS}
         />

@@ -2,7 +2,7 @@ import { blockedSenderSchema } from '@intray/rules/mail/schemas.js';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { blockSender } from '../../../store/mail/mailboxSettingsStore';
 import FormSheet from '../../common/FormSheet';
-import TextField from '../../fields/TextField';
+import AddressField from '../../fields/AddressField';
 
 const BlockAddressSheet = ({ onClose }) => {
   const form = useAppForm(blockedSenderSchema, { address: '' });
@@ -14,15 +14,11 @@ const BlockAddressSheet = ({ onClose }) => {
       onSubmit={({ address }) => blockSender(address)}
       onClose={onClose}
     >
-      <TextField
+      <AddressField
         control={form.control}
         name="address"
         label="Mail address"
         hint="Mail from colleagues is never blocked"
-        icon="email-outline"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
       />
     </FormSheet>

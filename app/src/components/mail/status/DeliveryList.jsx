@@ -9,7 +9,7 @@ import AppText from '../../common/AppText';
 import Icon from '../../common/Icon';
 import AccessMenu from './AccessMenu';
 
-const FOLDED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
 const STATE_STYLES = {
   delivered: { icon: 'check', tone: 'secondary' },
@@ -34,7 +34,7 @@ const DeliveryList = ({ mail }) => {
     ...mail.deliveries.filter(isFailedDelivery),
     ...mail.deliveries.filter((delivery) => !isFailedDelivery(delivery)),
   ];
-  const shownDeliveries = isExpanded ? deliveries : deliveries.slice(0, FOLDED_ROW_COUNT);
+  const shownDeliveries = isExpanded ? deliveries : deliveries.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <>
       {shownDeliveries.map((delivery) => (

@@ -5,7 +5,7 @@ import { useAction } from '../../../hooks/useAction';
 import { showToast, showWarningToast } from '../../../services/toasts';
 import { findLastReportId } from '../../../store/reports/reportComposerState';
 import { reportDrafts } from '../../../store/reports/reportDraftStore';
-import { getDefaultTitle } from '../../../utils/reportComposerValues';
+import { getDefaultReportTitle } from '../../../utils/reportComposerValues';
 import AppButton from '../../common/AppButton';
 import DateTimeInput from '../../fields/DateTimeInput';
 import FieldFrame from '../../fields/FieldFrame';
@@ -20,8 +20,8 @@ const ReportSetupFields = ({ form, draftId }) => {
 
   function changeSetup(changes) {
     const values = getValues();
-    const hasDefaultTitle = values.title === getDefaultTitle(values);
-    const title = hasDefaultTitle ? getDefaultTitle({ ...values, ...changes }) : values.title;
+    const hasDefaultTitle = values.title === getDefaultReportTitle(values);
+    const title = hasDefaultTitle ? getDefaultReportTitle({ ...values, ...changes }) : values.title;
     Object.entries({ ...changes, title }).forEach(([name, value]) => setValue(name, value));
   }
 

@@ -1,15 +1,13 @@
 import { addedReadersSchema } from '@intray/rules/reports/schemas.js';
 import { useState } from 'react';
-import { useAppForm } from '../../../hooks/useAppForm';
 import { addReportRecipients } from '../../../store/reports/reportStore';
 import { useCurrentMember } from '../../../store/sessionStore';
 import { formatInstant } from '../../../utils/format';
 import AppButton from '../../common/AppButton';
-import FormSheet from '../../common/FormSheet';
 import Icon from '../../common/Icon';
 import ListRow from '../../common/ListRow';
+import MemberListSheet from '../../common/MemberListSheet';
 import RowGroup from '../../common/RowGroup';
-import RecipientField from '../../fields/RecipientField';
 import ProfileLinkRow from '../../org/ProfileLinkRow';
 
 const ReaderList = ({ report }) => {
@@ -55,24 +53,21 @@ const ReaderList = ({ report }) => {
 };
 
 const AddReadersSheet = ({ report, onClose }) => {
-  const form = useAppForm(addedReadersSchema, { internalRecipientIds: [] });
   const readerIds = [report.authorId, ...report.internalRecipientIds];
   return (
-    <FormSheet
+    <MemberListSheet
       title="Add readers"
-      form={form}
+      schema={addedReadersSchema}
+      field={{
+        name: 'internalRecipientIds',
+        label: 'Readers',
+        hint: 'They also see the comments and earlier versions.',
+        isEligible: (member) => !readerIds.includes(member.id),
+      }}
       submitLabel="Add"
-      onSubmit={(recipients) => addReportRecipients(report.id, recipients)}
+      onSubmit={(internalRecipientIds) => addReportRecipients(report.id, { internalRecipientIds })}
       onClose={onClose}
-    >
-      <RecipientField
-        control={form.control}
-        name="internalRecipientIds"
-        label="Readers"
-        hint="They also see the comments and earlier versions."
-        isEligible={(member) => !readerIds.includes(member.id)}
-      />
-    </FormSheet>
+    />
   );
 };
 

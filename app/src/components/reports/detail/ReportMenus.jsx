@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmedAction } from '../../../hooks/useConfirmedAction';
 import { openScreen } from '../../../services/navigation';
 import { printReport, shareReportPdf } from '../../../services/reportPrinting';
-import { requestConfirmation } from '../../../store/confirmationStore';
 import { useReportDrafts } from '../../../store/reports/reportDraftStore';
 import { setReportNeedsAnswer, withdrawReport } from '../../../store/reports/reportStore';
 import { useCurrentMember } from '../../../store/sessionStore';
@@ -59,16 +59,14 @@ const ExportMenu = ({ report }) => {
 const AuthorMenu = ({ report: { id, needsAnswer, externalEmails } }) => {
   const editDraft = useReportDrafts().find(({ values }) => values.reportId === id);
   const [toggleNeedsAnswer] = useAction(() => setReportNeedsAnswer(id, !needsAnswer));
-  const [confirmWithdrawal] = useAction(async () => {
-    const outsideNote = ' An outside copy is cancelled, unless it has already left.';
-    const isConfirmed = await requestConfirmation({
-      title: 'Withdraw this report?',
-      message: `Its readers can no longer open it. You keep the text.${externalEmails.length > 0 ? outsideNote : ''}`,
-      confirmLabel: 'Withdraw',
-      icon: 'undo',
-    });
-    if (isConfirmed) await withdrawReport(id);
-  });
+  const outsideNote = ' An outside copy is cancelled, unless it has already left.';
+  const confirmation = {
+    title: 'Withdraw this report?',
+    message: `Its readers can no longer open it. You keep the text.${externalEmails.length > 0 ? outsideNote : ''}`,
+    confirmLabel: 'Withdraw',
+    icon: 'undo',
+  };
+  const [confirmWithdrawal] = useConfirmedAction(confirmation, () => withdrawReport(id));
 
   const editParams = editDraft ? { id: editDraft.id } : { editedReportId: id };
   const actions = [

@@ -9,7 +9,7 @@ import DateTimeInput from '../../fields/DateTimeInput';
 
 /** Chooses `query`: the `date`, and optionally the `unitId` of one of the head's units. */
 const TeamDayPicker = ({ query, today, onChange }) => {
-  const unitOptions = useUnitOptions();
+  const unitOptions = useTeamUnitOptions();
   const changeDate = (date) => onChange({ ...query, date });
   return (
     <>
@@ -48,12 +48,12 @@ const TeamDayPicker = ({ query, today, onChange }) => {
   );
 };
 
-function useUnitOptions() {
+function useTeamUnitOptions() {
   const head = useCurrentMember();
   const { units, isWithinUnit } = useDirectory();
-  const ledUnits = units.filter((unit) => unit.headId === head.id);
-  const isInTeam = (unit) => ledUnits.some(({ id }) => isWithinUnit(unit.id, id));
-  const isWholeTeam = (unit) => ledUnits.every(({ id }) => isWithinUnit(id, unit.id));
+  const headedUnits = units.filter((unit) => unit.headId === head.id);
+  const isInTeam = (unit) => headedUnits.some(({ id }) => isWithinUnit(unit.id, id));
+  const isWholeTeam = (unit) => headedUnits.every(({ id }) => isWithinUnit(id, unit.id));
   return flattenUnitTree(units)
     .filter((unit) => isInTeam(unit) && !isWholeTeam(unit))
     .map((unit) => ({ value: unit.id, label: unit.name }));

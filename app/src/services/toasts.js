@@ -9,9 +9,15 @@ const ERROR_DURATION_MS = 6000;
 const SHOW_DELAY_MS = 50;
 
 let protectedUntil = 0;
+let showTimer;
 
 // A toast may quote a notification, which the next person on the device must not see.
-addSessionListener({ onEnd: () => Toast.hide() });
+addSessionListener({
+  onEnd() {
+    clearTimeout(showTimer);
+    Toast.hide();
+  },
+});
 
 /** `action` is `{label, onPress}`. An `isLowPriority` toast never replaces one that offers Undo. */
 export function showToast(message, options = {}) {
@@ -24,7 +30,8 @@ export function showToast(message, options = {}) {
   if (options.isLowPriority && Date.now() < protectedUntil) return;
   protectedUntil = action && !options.isLowPriority ? Date.now() + durationMs : 0;
   AccessibilityInfo.announceForAccessibility(message);
-  setTimeout(() => {
+  clearTimeout(showTimer);
+  showTimer = setTimeout(() => {
     Toast.show({ type: 'app', visibilityTime: durationMs, props: { message, icon, tone, action } });
   }, SHOW_DELAY_MS);
 }

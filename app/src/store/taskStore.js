@@ -60,7 +60,7 @@ function updateDueTasks(task, updatedTask) {
   const isDue = (item) => isMyOpenTask(item) && item.dueDate !== null && item.dueDate <= today;
   const countIfDueToday = (item) => Number(isMyOpenTask(item) && item.dueDate === today);
 
-  const projectName = task.projectName ?? projectStore.getData(task.projectId).name;
+  const projectName = task.projectName ?? projectStore.getData(task.projectId)?.name;
   dueTaskStore.updateItems((items) =>
     [...items.filter(({ id }) => id !== task.id), { ...updatedTask, projectName }].filter(isDue),
   );

@@ -1,8 +1,7 @@
 import { findMentions } from '@intray/rules/mentions.js';
-import { openURL } from 'expo-linking';
 import { find as findLinks } from 'linkifyjs';
 import { useMemo } from 'react';
-import { Text } from 'react-native';
+import { Linking, Text } from 'react-native';
 import { showErrorToast } from '../../services/toasts';
 import { TEXT_TONE_CLASSES } from '../../theme/tones';
 import { splitByRanges } from '../../utils/textRanges';
@@ -28,7 +27,7 @@ const LinkedText = ({ text, mentionedMembers = [], variant = 'reading', ...props
           <Text
             key={start}
             role="link"
-            onPress={() => openURL(range.href).catch(showErrorToast)}
+            onPress={() => Linking.openURL(range.href).catch(showErrorToast)}
             className={`underline ${accentClasses}`}
           >
             {segmentText}

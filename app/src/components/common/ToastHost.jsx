@@ -10,6 +10,8 @@ import Icon from './Icon';
 const BOTTOM_MARGIN = 84;
 // Clears the Close button of a full-height sheet.
 const TOP_MARGIN = 92;
+// The default animation slides the toast across the footer, where it would intercept a tap.
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const ToastHost = ({ position = 'bottom' }) => {
   const { useKeyboardHeight } = getDevice().keyboard;
@@ -24,6 +26,7 @@ const ToastHost = ({ position = 'bottom' }) => {
       topOffset={insets.top + TOP_MARGIN}
       bottomOffset={coveredHeight + BOTTOM_MARGIN}
       keyboardOffset={0}
+      animationConfig={NO_ANIMATION}
     />
   );
 };
@@ -34,7 +37,7 @@ const ToastCard = ({ message, icon, tone, action, onHide }) => (
     className="min-h-12 w-[92%] max-w-md flex-row items-center gap-3 rounded-xl border border-line bg-card pl-4 shadow-soft dark:border-secondary dark:bg-card-dark"
   >
     <Icon name={icon} tone={tone} />
-    <AppText variant="label" tone="title" numberOfLines={4} className="flex-1 py-3 pr-2">
+    <AppText variant="label" tone="title" numberOfLines={4} className="my-3 flex-1 pr-2">
       {message}
     </AppText>
     {action ? (

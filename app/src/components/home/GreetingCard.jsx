@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
+import { useCompanyDate } from '../../hooks/useCompanyDate';
 import { useCompany, useCurrentMember } from '../../store/sessionStore';
 import AppText from '../common/AppText';
 import Gradient from '../common/Gradient';
@@ -8,7 +9,7 @@ import IconTile from '../common/IconTile';
 const GreetingCard = () => {
   const member = useCurrentMember();
   const company = useCompany();
-  const now = new Date();
+  const { now } = useCompanyDate();
   return (
     <View className="overflow-hidden rounded-2xl">
       <Gradient className="flex-row items-center gap-4 p-5">

@@ -1,15 +1,14 @@
-import { getZonedDate } from '@intray/rules/dates.js';
+import { useCompanyDate } from '../../hooks/useCompanyDate';
 import { usePagedList } from '../../hooks/usePagedList';
 import { openScreen } from '../../services/navigation';
 import { dueTaskStore } from '../../store/projectStore';
-import { useCompany } from '../../store/sessionStore';
 import AppButton from '../common/AppButton';
 import RowGroup from '../common/RowGroup';
 import TaskRow from './TaskRow';
 
 const DueTasks = () => {
   const { items: tasks, hasNextPage, loadNextPage } = usePagedList(dueTaskStore);
-  const today = getZonedDate(new Date(), useCompany().timeZone);
+  const { today } = useCompanyDate();
   return (
     <>
       <DueTaskGroup title="Due today" tasks={tasks.filter((task) => task.dueDate >= today)} />

@@ -33,11 +33,11 @@ const OFFERS_BY_ERROR_CODE = {
   },
 };
 
-/** The form, draft and submit of the composer. `start` is a result of `loadReportComposerState`. */
-export function useReportComposer(start) {
+/** The form, draft and submit of the composer. It takes a result of `loadReportComposerState`. */
+export function useReportComposer({ id, values: initialValues, version }) {
   const navigation = useNavigation();
-  const form = useAppForm(composerSchema, start.values);
-  const { submitDraft, hasConflict } = useDraft(reportDrafts, start.id, form, start.version);
+  const form = useAppForm(composerSchema, initialValues);
+  const { submitDraft, hasConflict } = useDraft(reportDrafts, id, form, version);
   const [submit, isSubmitting] = useSubmit(form, submitValues, FIELD_NAMES_BY_PATH);
 
   async function submitValues(values) {
@@ -77,7 +77,7 @@ export function useReportComposer(start) {
   }
 
   function forkDraft() {
-    navigation.replace('ReportCompose', { id: reportDrafts.forkDraft(start.id, form.getValues()) });
+    navigation.replace('ReportCompose', { id: reportDrafts.forkDraft(id, form.getValues()) });
   }
 
   return { form, submit, isSubmitting, hasConflict, forkDraft };

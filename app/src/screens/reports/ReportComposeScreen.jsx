@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import LoadPlaceholder from '../../components/common/LoadPlaceholder';
 import Screen from '../../components/common/Screen';
 import ReportComposer from '../../components/reports/compose/ReportComposer';
-import { useMountEffect } from '../../hooks/useMountEffect';
+import { useLoadOnce } from '../../hooks/useLoadOnce';
 import { loadReportComposerState } from '../../store/reports/reportComposerState';
 
 /**
@@ -10,20 +9,13 @@ import { loadReportComposerState } from '../../store/reports/reportComposerState
  * report of `type`, `formId` and `reportDate`. With `sendNow` it files the draft at once.
  */
 const ReportComposeScreen = ({ route: { params = {} } }) => {
-  const [result, setResult] = useState({});
-  function loadStart() {
-    loadReportComposerState(params).then(
-      (start) => setResult({ start }),
-      (error) => setResult({ error }),
-    );
-  }
-  useMountEffect(loadStart);
+  const { data, error, refresh } = useLoadOnce(() => loadReportComposerState(params));
 
-  return result.start ? (
-    <ReportComposer start={result.start} sendNow={params.sendNow} />
+  return data ? (
+    <ReportComposer initialState={data} sendNow={params.sendNow} />
   ) : (
     <Screen title="Report">
-      <LoadPlaceholder error={result.error} onRetry={loadStart} />
+      <LoadPlaceholder error={error} onRetry={refresh} />
     </Screen>
   );
 };

@@ -1,10 +1,15 @@
+import { REQUEST_TIMEOUT_MS, SECOND_MS } from '@intray/rules/limits.js';
 import { randomUUID } from 'expo-crypto';
 import { assertOnline, connectionEvents } from '../../store/connectionStore';
 import { AppError, ignoreNotFound, isRetryableError } from '../../utils/errors';
 import { omitKeys } from '../../utils/objects';
+import { rejectOnTimeout } from '../../utils/timeouts';
 import { releaseAttachments } from '../uploads';
 import { getDraft, listDrafts, removeDraft, updateDraft, writePendingDrafts } from './draftStore';
 import { createDraftSync } from './draftSync';
+
+// How long a composer waits for the server before it opens the device's copy.
+const OPEN_TIMEOUT_MS = 3 * SECOND_MS;
 
 const draftKindsByName = new Map();
 
@@ -94,23 +99,48 @@ export function defineDraftKind({
     return forkId;
   }
 
-  function reconcileDraft({ id, isSynced }) {
-    // A check that fails is repeated at the next reconnect.
-    if (isSynced && loadRemote) fetchServerCopy(id).catch(() => {});
-    else scheduleSync(id);
+  /**
+   * Resolves to `{localDraft, serverCopy}`, of which at least one exists. A composer opens
+   * `localDraft` if there is one.
+   */
+  async function loadDraft(id) {
+    const draft = getDraft(kind, id);
+    if (draft && !draft.isSynced) return { localDraft: draft };
+
+    const serverCopy = draft
+      ? await revalidateDraft(draft, OPEN_TIMEOUT_MS)
+      : await fetchServerCopy(id);
+    const localDraft = getDraft(kind, id);
+    if (!localDraft && !serverCopy) {
+      throw new AppError({ status: 404, message: 'This draft has been deleted' });
+    }
+    return { localDraft, serverCopy };
+  }
+
+  function reconcileDraft(draft) {
+    if (draft.isSynced && loadRemote) revalidateDraft(draft, REQUEST_TIMEOUT_MS);
+    else scheduleSync(draft.id);
   }
 
   /**
-   * Resolves to the server's copy, or to undefined if there is none. A copy on the device that has
-   * no changes of its own is dropped if the draft was since edited, sent or deleted elsewhere.
+   * Discards the synced `draft` if it was since edited, sent or deleted on another device, and
+   * resolves to the server's copy. After a failure the draft stays, and the next resync retries.
    */
+  async function revalidateDraft(draft, timeoutMs) {
+    try {
+      const serverCopy = await rejectOnTimeout(fetchServerCopy(draft.id), timeoutMs);
+      const isUnchanged = getDraft(kind, draft.id) === draft;
+      if (isUnchanged && serverCopy?.version !== draft.version) await discardDraft(draft.id);
+      return serverCopy;
+    } catch {
+      return undefined;
+    }
+  }
+
+  /** Resolves to undefined if the server has no copy. */
   async function fetchServerCopy(id) {
     assertOnline();
-    const draft = getDraft(kind, id);
-    const serverCopy = await loadRemote(id).catch(ignoreNotFound);
-    const isUnchanged = draft?.isSynced && getDraft(kind, id) === draft;
-    if (isUnchanged && serverCopy?.version !== draft.version) await discardDraft(id);
-    return serverCopy;
+    return loadRemote(id).catch(ignoreNotFound);
   }
 
   const draftKind = {
@@ -124,8 +154,8 @@ export function defineDraftKind({
     submitDraft,
     discardDraft,
     forkDraft,
+    loadDraft,
     reconcileDraft,
-    fetchServerCopy,
   };
   draftKindsByName.set(kind, draftKind);
   return draftKind;

@@ -1,8 +1,7 @@
-import { AppError, isRetryableError } from '../../utils/errors';
 import {
   createMailDraftValues,
-  createNewMailValues,
   createMailResponseValues,
+  createNewMailValues,
 } from '../../utils/mailFormValues';
 import { getAccount } from '../sessionStore';
 import { mailDrafts } from './mailDraftStore';
@@ -20,19 +19,7 @@ export async function loadMailComposerState({ id, sourceId, mode, to }) {
 }
 
 async function loadDraft(id) {
-  const hasLocalChanges = mailDrafts.getDraft(id)?.isSynced === false;
-  const serverCopy = hasLocalChanges ? undefined : await loadServerCopy(id);
-  const localDraft = mailDrafts.getDraft(id);
+  const { localDraft, serverCopy } = await mailDrafts.loadDraft(id);
   if (localDraft) return { values: { ...localDraft.values, password: '' }, serverCopy };
-  if (!serverCopy) throw new AppError({ status: 404, message: 'This draft has been deleted' });
   return { values: createMailDraftValues(serverCopy), serverCopy };
-}
-
-async function loadServerCopy(id) {
-  try {
-    return await mailDrafts.fetchServerCopy(id);
-  } catch (error) {
-    if (isRetryableError(error) && mailDrafts.getDraft(id)) return undefined;
-    throw error;
-  }
 }

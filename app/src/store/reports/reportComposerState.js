@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { AppError } from '../../utils/errors';
 import {
   createBlankReportValues,
   createReportCopyValues,
@@ -29,14 +28,9 @@ export async function findLastReportId({ type, form }) {
 }
 
 async function loadDraft(id) {
-  const localDraft = reportDrafts.getDraft(id);
-  if (localDraft && !localDraft.isSynced) return localDraft;
-  const serverDraft = await reportDrafts.fetchServerCopy(id).catch((error) => {
-    if (!localDraft) throw error;
-  });
-  if (reportDrafts.getDraft(id)) return localDraft;
-  if (!serverDraft) throw new AppError({ status: 404, message: 'This draft is gone' });
-  return { id, version: serverDraft.version, values: createReportDraftValues(serverDraft) };
+  const { localDraft, serverCopy } = await reportDrafts.loadDraft(id);
+  if (localDraft) return localDraft;
+  return { id, version: serverCopy.version, values: createReportDraftValues(serverCopy) };
 }
 
 async function loadNewValues({ editedReportId, copiedReportId, reportDate, ...params }) {

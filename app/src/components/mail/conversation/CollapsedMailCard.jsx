@@ -8,6 +8,7 @@ import Card from '../../common/Card';
 import Icon from '../../common/Icon';
 import MailAvatar from '../MailAvatar';
 import MailStatePill from '../status/MailStatePill';
+import { isFullySent } from '../status/mailStates';
 
 const CollapsedMailCard = ({ mail, senderLabel, onExpand }) => {
   const { secure, body } = mail;
@@ -24,9 +25,7 @@ const CollapsedMailCard = ({ mail, senderLabel, onExpand }) => {
             <AppText variant="strong" numberOfLines={1} className="flex-1">
               {senderLabel}
             </AppText>
-            {mail.state === 'sent' && !mail.hasFailedDelivery ? null : (
-              <MailStatePill mail={mail} />
-            )}
+            {isFullySent(mail) ? null : <MailStatePill mail={mail} />}
             {mail.hasAttachments ? <Icon name="paperclip" size={16} /> : null}
             <AppText variant="meta">{formatListTime(mail.date)}</AppText>
           </View>

@@ -5,6 +5,7 @@ import HighlightedText from '../../common/HighlightedText';
 import Icon from '../../common/Icon';
 import StatePill from '../../common/StatePill';
 import MailStatePill from '../status/MailStatePill';
+import { isFullySent } from '../status/mailStates';
 
 /** The three lines of a row. `description` is the result of `describeRow`. */
 const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
@@ -35,7 +36,7 @@ const MailRowText = ({ row, description, query, hasStar, isHighlighted }) => {
       <View className={hasStar ? 'pr-8' : ''}>
         <TextLine text={description.subject} query={query} variant={isUnread ? 'strong' : 'body'} />
         <View className="min-h-5 flex-row items-center gap-1.5">
-          {row.state === 'sent' && !row.hasFailedDelivery ? null : <MailStatePill mail={row} />}
+          {isFullySent(row) ? null : <MailStatePill mail={row} />}
           {row.secure ? <Icon name="lock" size={14} tone="brand" /> : null}
           <TextLine text={description.excerpt} query={query} tone={getTone('secondary')} />
         </View>

@@ -1,9 +1,10 @@
 import { getAddressDomain, isExternalAddress } from '@intray/rules/addresses.js';
-import { isPending, MAIL_STATE_LABELS } from '@intray/rules/mail/states.js';
+import { isPending } from '@intray/rules/mail/states.js';
 import { getSubjectLabel } from '@intray/rules/mail/subjects.js';
 import { isUnreadRow } from '../../../store/mail/mailboxRows';
 import { formatListTime, formatZonedInstant } from '../../../utils/format';
 import { getSenderLabel, summarizeRecipients } from '../mailLabels';
+import { describeMailState, isFullySent } from '../status/mailStates';
 
 /** Returns the texts that a list shows for `row`, and the props of its MailAvatar. */
 export function describeRow(row, directory, company) {
@@ -58,7 +59,7 @@ const createAccessibilityLabel = (row, { title, senderDomain, subject, time, exc
     senderDomain,
     time,
     subject,
-    row.state !== 'sent' && MAIL_STATE_LABELS[row.state],
+    !isFullySent(row) && describeMailState(row).label,
     excerpt,
   ]
     .filter(Boolean)

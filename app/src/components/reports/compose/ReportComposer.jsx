@@ -20,8 +20,9 @@ import AlreadyFiledNotice from './AlreadyFiledNotice';
 import OutsideCopyFields from './OutsideCopyFields';
 import ReportSetupFields from './ReportSetupFields';
 
-const ReportComposer = ({ start, sendNow }) => {
-  const { form, submit, isSubmitting, hasConflict, forkDraft } = useReportComposer(start);
+const ReportComposer = ({ initialState, sendNow }) => {
+  const draftId = initialState.id;
+  const { form, submit, isSubmitting, hasConflict, forkDraft } = useReportComposer(initialState);
   const { control } = form;
   const [type, reportForm, reportId] = useWatch({ control, name: ['type', 'form', 'reportId'] });
   const author = useCurrentMember();
@@ -31,7 +32,7 @@ const ReportComposer = ({ start, sendNow }) => {
     <Screen
       title={reportId ? 'Edit report' : REPORT_TYPE_NAMES[type]}
       subtitle="Saved as you type"
-      actions={<DiscardDraftButton onDiscard={() => discardReportDraft(start.id)} />}
+      actions={<DiscardDraftButton onDiscard={() => discardReportDraft(draftId)} />}
     >
       <ScrollBody>
         {hasConflict ? (
@@ -40,8 +41,8 @@ const ReportComposer = ({ start, sendNow }) => {
             actions={[{ label: 'Keep both', onPress: forkDraft }]}
           />
         ) : null}
-        <AlreadyFiledNotice control={control} draftId={start.id} />
-        <ReportSetupFields form={form} draftId={start.id} />
+        <AlreadyFiledNotice control={control} draftId={draftId} />
+        <ReportSetupFields form={form} draftId={draftId} />
         {reportForm?.fields.length > 0 ? (
           <Card>
             <FormFieldInputs control={control} fields={reportForm.fields} />

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@intray/rules/limits.js';
+import { expect } from '@playwright/test';
 import { createRandomName } from '../support/testServer.js';
-import { expectAccessible, getText, openTab, setOffline, submitSignIn } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { expectAccessible } from './support/accessibility.js';
+import { getText, openTab, setOffline, submitSignIn } from './support/actions.js';
+import { test } from './support/fixtures.js';
 
 test('a wrong password shows "Invalid credentials"', async ({ company, openApp }) => {
   const page = await openApp();

@@ -1,20 +1,19 @@
+import { expect } from '@playwright/test';
 import { createRandomName } from '../support/testServer.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  expectAccessible,
   getButton,
+  getCheckbox,
   getInput,
   getText,
+  openSetting,
   openTab,
   pickDateTime,
+  selectOption,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
-import { openSetting } from './support/settings.js';
-
-async function selectOption(page, fieldLabel, optionName) {
-  await getButton(page, new RegExp(`^${fieldLabel}: `)).click();
-  await page.getByRole('radio', { name: optionName }).click();
-}
+import { test } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 test('an administrator adds a member, then corrects them', async ({ company, openApp }) => {
   await company.addUnit({ name: 'Sales' });
@@ -69,10 +68,11 @@ test("saving company settings keeps another administrator's change", async ({
   await openSetting(page, 'Admin', 'Company settings');
   await addRecipient(page, 'Approvers', 'Ada Admin');
   await selectOption(page, 'Time zone', 'UTC');
-  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await getCheckbox(page, 'Sat').click();
   await pickDateTime(page, 'Holiday', '2030-12-25');
   await expectAccessible(page);
   await company.admin.patch('/company', { name: 'Renamed meanwhile' });
+  await suspendToastTimeouts(page);
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Company settings saved')).toBeVisible();
   expect((await company.admin.get('/me')).company).toMatchObject({

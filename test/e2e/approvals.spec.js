@@ -1,26 +1,29 @@
+import { expect } from '@playwright/test';
 import { createApprovalFixture } from '../support/approvals.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
-  attachFile,
-  expectAccessible,
   getButton,
+  getConfirmationButton,
   getInput,
+  getRadio,
+  getSheetButton,
   getText,
   openModule,
   openTab,
   setOffline,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { attachFile, createTextFile } from './support/files.js';
+import { test } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const TITLE_PATTERN = /^Expense claim: Taxi to Incheon/;
 
 const getSteps = (page, name = 'Approval line') =>
   page.getByRole('list', { name }).getByRole('listitem');
 
-const submitSheet = (page, label) => getButton(page.getByRole('dialog'), label).click();
-
 async function openDocument(page, filter) {
   await openModule(page, 'Approvals');
-  await page.getByRole('radio', { name: filter }).click();
+  await getRadio(page, filter).click();
   await getButton(page, TITLE_PATTERN).click();
 }
 
@@ -39,8 +42,7 @@ test('Acceptance check 1: Approval routing', async ({ company, openApp }) => {
 
   const authorPage = await openApp(author);
   await fillExpenseClaim(authorPage);
-  const receipt = { name: 'receipt.txt', mimeType: 'text/plain', buffer: Buffer.from('48,000') };
-  await attachFile(authorPage, receipt);
+  await attachFile(authorPage, createTextFile('receipt.txt', '48,000'));
   await expect(getText(authorPage, 'receipt.txt')).toBeVisible();
   await expectAccessible(authorPage);
   await getButton(authorPage, 'Submit').click();
@@ -51,7 +53,7 @@ test('Acceptance check 1: Approval routing', async ({ company, openApp }) => {
   await expect(getText(firstApproverPage, 'receipt.txt')).toBeVisible();
   await expectAccessible(firstApproverPage);
   await getButton(firstApproverPage, 'Approve').click();
-  await submitSheet(firstApproverPage, 'Approve');
+  await getSheetButton(firstApproverPage, 'Approve').click();
 
   await expect(getSteps(authorPage)).toHaveText([/Daniel Cho.*Approved/, /Grace Han.*Current/]);
   await expect(getText(authorPage, /^Pending$/)).toBeVisible();
@@ -65,10 +67,10 @@ test('Acceptance check 2: Return and resubmit', async ({ company, openApp }) => 
   const approverPage = await openApp(firstApprover);
   await openDocument(approverPage, 'To approve');
   await getButton(approverPage, 'Return').click();
-  await submitSheet(approverPage, 'Return');
+  await getSheetButton(approverPage, 'Return').click();
   await expect(getText(approverPage, 'Comment required')).toBeVisible();
   await getInput(approverPage, 'Comment').fill('Leave out the tip');
-  await submitSheet(approverPage, 'Return');
+  await getSheetButton(approverPage, 'Return').click();
   await expect(getSteps(approverPage).first()).toContainText('Returned');
 
   const authorPage = await openApp(author);
@@ -89,6 +91,7 @@ test('a decision offline shows "Connection required"', async ({ company, openApp
   await openDocument(page, 'To approve');
   await expect(getButton(page, 'Approve')).toBeVisible();
   await setOffline(page, true);
+  await suspendToastTimeouts(page);
   await getButton(page, 'Approve').click();
   await expect(getText(page, 'Connection required')).toBeVisible();
 });
@@ -98,7 +101,7 @@ test('a document submitted offline waits, and one tap sends it', async ({ compan
   await fillExpenseClaim(page);
   await setOffline(page, true);
   await getButton(page, 'Submit').click();
-  await page.getByRole('radio', { name: 'Drafted' }).click();
+  await getRadio(page, 'Drafted').click();
   await expect(getButton(page, TITLE_PATTERN)).toContainText('Not sent');
   await setOffline(page, false);
   await openTab(page, 'Home');
@@ -112,7 +115,7 @@ test('a withdrawn and deleted document leaves the list', async ({ company, openA
   const page = await openApp(author);
   await openDocument(page, 'In progress');
   await getButton(page, 'Withdraw').click();
-  await getButton(page.getByRole('alertdialog'), 'Withdraw').click();
+  await getConfirmationButton(page, 'Withdraw').click();
   await getButton(page, 'Delete draft').click();
   await getButton(page, 'Delete').click();
   await expect(getText(page, 'Nothing in progress')).toBeVisible();
@@ -127,7 +130,7 @@ test('the author replaces a deactivated approver in a fixed line', async ({ comp
   await openDocument(page, 'Drafted');
   await getButton(page, 'Edit and resubmit').click();
   await getButton(page, 'Replace Daniel Cho').click();
-  await page.getByRole('radio', { name: 'Ada Admin' }).click();
+  await getRadio(page, 'Ada Admin').click();
   await getButton(page, 'Submit').click();
   await expect(getSteps(page)).toHaveText([/Ada Admin.*Current/, /Grace Han.*Waiting/]);
 });
@@ -141,9 +144,9 @@ test('an administrator creates the first template', async ({ company, openApp })
   await getInput(page, 'Template name').fill('Leave request');
   await getButton(page, 'Add field').click();
   await getInput(page, 'Field name').fill('Reason');
-  await submitSheet(page, 'Done');
+  await getSheetButton(page, 'Done').click();
   await getButton(page, 'Add approver').click();
-  await page.getByRole('radio', { name: 'Grace Han' }).click();
+  await getRadio(page, 'Grace Han').click();
   await expectAccessible(page);
   await getButton(page, 'Save template').click();
 

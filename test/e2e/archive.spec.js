@@ -1,15 +1,19 @@
-import { text as readText } from 'node:stream/consumers';
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  chooseFile,
-  expectAccessible,
   getButton,
+  getConfirmationButton,
   getInput,
+  getRadio,
+  getSheetButton,
   getText,
   openModule,
   setOffline,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { chooseFile, createTextFile, downloadText } from './support/files.js';
+import { test } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const FILE_NAME = '견적서 "final".txt';
 const FILE_TEXT = 'House espresso, 28,000 KRW';
@@ -20,9 +24,8 @@ async function createItem(owner) {
 }
 
 async function uploadFile(page) {
-  const file = { name: FILE_NAME, mimeType: 'text/plain', buffer: Buffer.from(FILE_TEXT) };
   await getButton(page, 'Upload').first().click();
-  await chooseFile(page, getButton(page, 'Files'), file);
+  await chooseFile(page, getButton(page, 'Files'), createTextFile(FILE_NAME, FILE_TEXT));
 }
 
 async function chooseItemAction(page, label) {
@@ -39,11 +42,7 @@ test('an uploaded file is previewed and downloads unchanged', async ({ company, 
   await expect(getText(page, FILE_TEXT)).toBeVisible();
   await expectAccessible(page);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Download').click(),
-  ]);
-  expect(await readText(await download.createReadStream())).toBe(FILE_TEXT);
+  expect(await downloadText(page, getButton(page, 'Download'))).toBe(FILE_TEXT);
 });
 
 test('a file picked offline is uploaded once on reconnect', async ({ company, openApp }) => {
@@ -63,10 +62,10 @@ test('an item is moved into a new folder', async ({ company, openApp }) => {
   const page = await openApp(company.admin);
   await openModule(page, 'Archive');
   await chooseItemAction(page, 'Move to folder');
-  await getButton(page.getByRole('dialog'), 'New folder').click();
+  await getSheetButton(page, 'New folder').click();
   await getInput(page, 'Name').fill('Price lists');
   await getButton(page, 'Create folder').click();
-  await page.getByRole('radio', { name: 'Price lists' }).click();
+  await getRadio(page, 'Price lists').click();
   await expectAccessible(page);
 
   await getButton(page, 'Price lists 1 item').click();
@@ -87,7 +86,7 @@ test('a colleague sees a shared item until its owner deletes it', async ({ compa
   await expect(getText(colleaguePage, 'Shared by Ada Admin')).toBeVisible();
 
   await chooseItemAction(page, 'Delete');
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await getConfirmationButton(page, 'Delete').click();
   await expect(getText(colleaguePage, 'Nothing shared with you yet')).toBeVisible();
 });
 
@@ -123,8 +122,9 @@ test('an approval document is filed with its attachment', async ({ company, open
   await openModule(page, 'Approvals');
   await getButton(page, /Purchase request/).click();
 
+  await suspendToastTimeouts(page);
   await getButton(page, 'File in archive').click();
-  await page.getByRole('radio', { name: 'No folder' }).click();
+  await getRadio(page, 'No folder').click();
   await getButton(page, 'Open').click();
   await expect(getText(page, 'Amount: 1,200')).toBeVisible();
   await expectAccessible(page);

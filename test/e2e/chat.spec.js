@@ -1,27 +1,25 @@
+import { expect } from '@playwright/test';
 import {
   createRoomFixture,
   listMessageTexts,
   sendNumberedMessages,
 } from '../server/rooms/roomFixture.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  attachFile,
-  expectAccessible,
   getButton,
   getInput,
   getText,
+  openNotification,
   openTab,
   pickSuggestion,
   setOffline,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
-import { getRoomCard, openRoom } from './support/rooms.js';
+import { attachFile, createTextFile } from './support/files.js';
+import { test } from './support/fixtures.js';
+import { getRoomCard, openRoom } from './support/roomActions.js';
 
-const TEXT_FILE = {
-  name: 'plan.txt',
-  mimeType: 'text/plain',
-  buffer: Buffer.from('Roast on Monday'),
-};
+const TEXT_FILE = createTextFile('plan.txt', 'Roast on Monday');
 
 const getMessageList = (page) => page.getByLabel('Messages', { exact: true });
 const getMessage = (page, text) => getMessageList(page).getByText(text, { exact: true });
@@ -120,8 +118,7 @@ test('an old mention opens at its message and scrolls on to the newest', async (
   await ana.post(messagesPath, { text: '@Ben check' });
   await sendNumberedMessages(ana, room, 90);
   const page = await openApp(ben);
-  await openTab(page, 'Notifications');
-  await getText(page, 'Ana mentioned you').click();
+  await openNotification(page, 'Ana mentioned you');
   await expect(getButton(page, 'Go to the latest message')).toBeVisible();
   await expect(getMessage(page, '@Ben check')).toBeInViewport();
   await scrollToMessage(page, 'Message 90', 600);

@@ -1,16 +1,17 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { expect } from '@playwright/test';
 import { createInbox, readMailFixture } from '../support/incomingMail.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  expectAccessible,
   getButton,
   getInput,
   getText,
   openModule,
-  openTab,
+  openSetting,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
 
 const REPLY_HTML = `<table width="900"><tr><td>Ten bags, please.
   <a href="https://cafe.example/order">See the order</a></td></tr></table>
@@ -22,7 +23,7 @@ async function openMail(page, subject) {
   return page.frameLocator('iframe[title="Mail content"]');
 }
 
-test('a wide HTML reply fits the screen, unfolds its history and opens its link', async ({
+test('a wide HTML reply fits the screen, expands its history and opens its link', async ({
   server,
   company,
   openApp,
@@ -71,7 +72,7 @@ test('the host of a remote image is contacted only after Show images', async ({
   imageHost.close();
 });
 
-test('an inline picture shows without being asked for', async ({ server, company, openApp }) => {
+test('an inline image loads without a tap', async ({ server, company, openApp }) => {
   const { member, receiveRaw } = await createInbox(server, company);
   const { subject } = await receiveRaw(readMailFixture('cid-image-no-disposition.eml'));
   const content = await openMail(await openApp(member), subject);
@@ -86,9 +87,7 @@ test('an administrator maps sales@ to a member, who then gets its mail', async (
   const { member, receiveComposed } = await createInbox(server, company);
   const address = `sales@${company.domain}`;
   const page = await openApp(company.admin);
-  await openTab(page, 'More');
-  await getButton(page, /^Admin/).click();
-  await getButton(page, /^Shared addresses/).click();
+  await openSetting(page, 'Admin', 'Shared addresses');
 
   await getButton(page, 'Add an address').click();
   await getInput(page, 'Address').fill('Sales');

@@ -1,28 +1,33 @@
 import { writeFile } from 'node:fs/promises';
 import { MEGABYTE, MINUTE_MS } from '@intray/rules/limits.js';
-import { createMailFixture, listMail } from '../support/mail.js';
-import {
-  attachFile,
-  expectAccessible,
-  getButton,
-  getInput,
-  getText,
-  setOffline,
-  signIn,
-} from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
-import { composeMail, sendMailAndSkipUndo } from './support/mailActions.js';
+import { MAX_HOLD_SECONDS, UNDO_SEND_SECONDS } from '@intray/rules/mail/limits.js';
+import { expect } from '@playwright/test';
+import { listMail } from '../support/mail.js';
+import { expectAccessible } from './support/accessibility.js';
+import { getButton, getInput, getText, setOffline, signIn } from './support/actions.js';
+import { attachFile, createTextFile } from './support/files.js';
+import { composeMail, getMailRow, openFolder, sendMailAndSkipUndo } from './support/mailActions.js';
+import { test } from './support/mailFixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const CONTENT = { subject: 'Price list', body: '10*20*30 <b>bags</b>\n견적 확인' };
-const FILE = { name: '견적서.txt', mimeType: 'text/plain', buffer: Buffer.from('ten bags') };
+const FILE = createTextFile('견적서.txt', 'ten bags');
 
-test('Acceptance check 11: Attachment size', async ({ server, openApp }) => {
-  const { sender, recipient } = await createMailFixture(server);
+// On a slow machine, the server could otherwise release the mail before Undo is tapped.
+function extendUndoPeriod(route) {
+  const body = route.request().postDataJSON();
+  expect(body.holdSeconds).toBe(UNDO_SEND_SECONDS);
+  return route.continue({ postData: { ...body, holdSeconds: MAX_HOLD_SECONDS } });
+}
+
+test('Acceptance check 11: Attachment size', async ({ mail, openApp }) => {
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   // Playwright copies a buffer into the page as base64, which can time out at this size.
   const videoPath = test.info().outputPath('video.bin');
   await writeFile(videoPath, Buffer.alloc(30 * MEGABYTE));
+  await suspendToastTimeouts(page);
   await attachFile(page, videoPath);
   await expect(
     getText(page, 'video.bin is too large. Each file can be at most 25 MB.'),
@@ -31,12 +36,18 @@ test('Acceptance check 11: Attachment size', async ({ server, openApp }) => {
   await expectAccessible(page);
 });
 
-test('Undo brings the mail back with its file, and nobody gets it', async ({ server, openApp }) => {
-  const { sender, recipient } = await createMailFixture(server);
+test('Undo reopens the mail with its file, and it is not delivered', async ({
+  server,
+  mail,
+  openApp,
+}) => {
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   await attachFile(page, FILE);
   await expect(getButton(page, `Remove ${FILE.name}`)).toBeVisible();
+  await suspendToastTimeouts(page);
+  await page.route(`${server.url}/mail`, extendUndoPeriod);
   await getButton(page, 'Send').click();
   await getButton(page, 'Undo').click();
   await expect(getInput(page, 'Message')).toHaveValue(CONTENT.body);
@@ -45,11 +56,12 @@ test('Undo brings the mail back with its file, and nobody gets it', async ({ ser
   expect(await listMail(recipient)).toEqual([]);
 });
 
-test('a mail written offline survives a restart and goes with one tap', async ({
+test('a mail written offline survives a restart and is sent with one tap', async ({
   server,
+  mail,
   openApp,
 }) => {
-  const { sender, recipient } = await createMailFixture(server);
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await setOffline(page, true);
   await composeMail(page, { ...CONTENT, to: recipient.email });
@@ -60,6 +72,7 @@ test('a mail written offline survives a restart and goes with one tap', async ({
 
   await setOffline(page, false);
   await page.reload();
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send now').click();
   await expect(getText(page, 'Mail is on its way')).toBeVisible();
   await server.advanceTime(MINUTE_MS);
@@ -68,8 +81,8 @@ test('a mail written offline survives a restart and goes with one tap', async ({
     .toMatchObject([{ subject: CONTENT.subject, hasAttachments: true }]);
 });
 
-test('a send whose response was lost is delivered once', async ({ server, openApp }) => {
-  const { sender, recipient } = await createMailFixture(server);
+test('a send whose response was lost is delivered once', async ({ server, mail, openApp }) => {
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   const dropResponse = (route) => route.fetch().then(() => route.abort());
@@ -79,13 +92,14 @@ test('a send whose response was lost is delivered once', async ({ server, openAp
   await server.advanceTime(MINUTE_MS);
   await expect.poll(() => listMail(recipient)).toHaveLength(1);
 
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send now').click();
   await expect(getText(page, 'Mail sent')).toBeVisible();
   expect(await listMail(recipient, 'inbox', 'threads=false')).toHaveLength(1);
 });
 
-test('a slow send is not offered again until it has failed', async ({ server, openApp }) => {
-  const { sender, recipient } = await createMailFixture(server);
+test('a slow send is not offered again until it has failed', async ({ server, mail, openApp }) => {
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   const heldRoutes = [];
@@ -102,9 +116,10 @@ test('a slow send is not offered again until it has failed', async ({ server, op
 
 test('a mail refused with a 401 is still there after the next sign-in', async ({
   server,
+  mail,
   openApp,
 }) => {
-  const { sender, recipient } = await createMailFixture(server);
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   const removeSession = (route) =>
@@ -112,15 +127,13 @@ test('a mail refused with a 401 is still there after the next sign-in', async ({
   await page.route(`${server.url}/mail`, removeSession, { times: 1 });
   await getButton(page, 'Send').click();
   await signIn(page, sender);
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send now').click();
   await expect(getText(page, 'Mail is on its way')).toBeVisible();
 });
 
-test('a half-typed address stops the send instead of being dropped', async ({
-  server,
-  openApp,
-}) => {
-  const { sender, recipient } = await createMailFixture(server);
+test('a half-typed address stops the send instead of being dropped', async ({ mail, openApp }) => {
+  const { sender, recipient } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
   await getInput(page, 'To').fill('sam@cafe.example, lee.cafe.example');
@@ -130,10 +143,10 @@ test('a half-typed address stops the send instead of being dropped', async ({
 });
 
 test('with outside mail switched off, an outside Bcc is refused at compose', async ({
-  server,
+  mail,
   openApp,
 }) => {
-  const { company, sender, recipient, outsider } = await createMailFixture(server);
+  const { company, sender, recipient, outsider } = mail;
   await company.admin.patch('/company', { externalMailAllowed: false });
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name });
@@ -144,8 +157,12 @@ test('with outside mail switched off, an outside Bcc is refused at compose', asy
   await expect(getText(page, 'does not allow mail to outside addresses')).toBeVisible();
 });
 
-test("a draft changed on another device keeps this device's text", async ({ server, openApp }) => {
-  const { sender, recipient, saveDraft, reloadMail } = await createMailFixture(server);
+test("a draft changed on another device keeps this device's text", async ({
+  server,
+  mail,
+  openApp,
+}) => {
+  const { sender, recipient, saveDraft, reloadMail } = mail;
   const page = await openApp(sender);
   await composeMail(page, { ...CONTENT, to: recipient.name, body: 'First text' });
   await expect.poll(() => listMail(sender, 'drafts')).toMatchObject([{ preview: 'First text' }]);
@@ -158,4 +175,25 @@ test("a draft changed on another device keeps this device's text", async ({ serv
   await sendMailAndSkipUndo(page, server);
   await expect.poll(() => listMail(recipient)).toMatchObject([{ preview: 'Phone text' }]);
   expect(await listMail(sender, 'drafts')).toMatchObject([{ preview: 'Tablet text' }]);
+});
+
+test('a synced draft opens while the request for its server copy hangs', async ({
+  server,
+  mail,
+  openMailbox,
+}) => {
+  const page = await openMailbox(mail.sender);
+  await openFolder(page, 'Drafts');
+  await getButton(page, 'New mail').click();
+  const saveResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await getInput(page, 'Subject').fill('Ideas');
+  const { id } = await (await saveResponse).json();
+  await getButton(page, 'Back').click();
+
+  await page.route(`${server.url}/mail/${id}`, () => {});
+  await Promise.all([
+    page.waitForRequest(`${server.url}/mail/${id}`),
+    getMailRow(page, 'Ideas').click(),
+  ]);
+  await expect(getInput(page, 'Subject')).toHaveValue('Ideas');
 });

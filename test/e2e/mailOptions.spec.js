@@ -1,37 +1,37 @@
-import { text } from 'node:stream/consumers';
 import { DAY_MS } from '@intray/rules/limits.js';
-import { createMailFixture, getLinkToken, listMail, listRelayedMessages } from '../support/mail.js';
+import { expect } from '@playwright/test';
+import { getLinkToken, listMail, listRelayedMessages } from '../support/mail.js';
 import { createRandomName } from '../support/testServer.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
-  attachFile,
-  chooseFile,
-  expectAccessible,
   getButton,
   getInput,
+  getSheetButton,
   getText,
   openModule,
+  openNotification,
   setOffline,
 } from './support/actions.js';
 import { dumpDeviceStorage } from './support/deviceStorage.js';
-import { expect, test } from './support/fixtures.js';
+import { attachFile, chooseFile, createTextFile, downloadText } from './support/files.js';
 import {
   composeMail,
-  createTextFile,
-  openNotification,
+  getMailRow,
+  openFolder,
   sendMailAndSkipUndo,
   setMailOptions,
 } from './support/mailActions.js';
-import { getMailRow, openFolder } from './support/mailbox.js';
+import { test } from './support/mailFixtures.js';
 
-async function decide(page, label, comment = '') {
+async function submitDecision(page, label, comment = '') {
   await getButton(page, label).click();
   await getInput(page, 'Comment').fill(comment);
-  await getButton(page.getByRole('dialog'), label).click();
+  await getSheetButton(page, label).click();
   await getButton(page, 'Done').click();
 }
 
-test('Acceptance check 4: Approval mail', async ({ server, openApp }) => {
-  const { sender, recipient, approver } = await createMailFixture(server);
+test('Acceptance check 4: Approval mail', async ({ mail, openApp }) => {
+  const { sender, recipient, approver } = mail;
   const senderPage = await openApp(sender);
   await composeMail(senderPage, { to: recipient.name, subject: 'Price list', body: '20% off' });
   await setMailOptions(senderPage, { approverName: approver.name });
@@ -42,7 +42,7 @@ test('Acceptance check 4: Approval mail', async ({ server, openApp }) => {
   await approverPage.getByRole('button', { name: 'Price list' }).click();
   await expect(getButton(approverPage, 'Approve and send now')).toBeVisible();
   await expectAccessible(approverPage);
-  await decide(approverPage, 'Reject', 'Offer 10% at most');
+  await submitDecision(approverPage, 'Reject', 'Offer 10% at most');
 
   await openNotification(senderPage, 'rejected your mail');
   await expect(getText(senderPage, `Rejected by ${approver.name}`)).toBeVisible();
@@ -50,11 +50,12 @@ test('Acceptance check 4: Approval mail', async ({ server, openApp }) => {
   expect(await listMail(sender, 'drafts')).toMatchObject([{ state: 'rejected' }]);
 });
 
-test('a secure, scheduled mail is rejected, mended, approved, opened by an outsider and answered', async ({
+test('a secure, scheduled mail is rejected, edited, approved, opened by an outsider and answered', async ({
   server,
+  mail,
   openApp,
 }) => {
-  const { sender, approver, outsider, password } = await createMailFixture(server);
+  const { sender, approver, outsider, password } = mail;
   const [senderPage, approverPage] = await Promise.all([openApp(sender), openApp(approver)]);
 
   await test.step('submit', async () => {
@@ -71,11 +72,11 @@ test('a secure, scheduled mail is rejected, mended, approved, opened by an outsi
     await getButton(senderPage, 'Send').click();
   });
 
-  await test.step('reject and mend', async () => {
+  await test.step('reject and edit', async () => {
     await openNotification(approverPage, 'Contract');
     await expect(getText(approverPage, `${outsider} · Outside`)).toBeVisible();
     await expect(getText(approverPage, 'We offer 20 percent off.')).toBeVisible();
-    await decide(approverPage, 'Reject', 'Too generous');
+    await submitDecision(approverPage, 'Reject', 'Too generous');
     await openNotification(senderPage, 'rejected your mail');
     await getInput(senderPage, 'Message').fill('We offer 10 percent off.');
     await getButton(senderPage, 'Send').click();
@@ -85,7 +86,7 @@ test('a secure, scheduled mail is rejected, mended, approved, opened by an outsi
     await openNotification(approverPage, /^Unread: .*Contract/);
     await expect(getText(approverPage, /^Too generous$/)).toBeVisible();
     await expect(getText(approverPage, /^20$/)).toHaveCSS('text-decoration-line', 'line-through');
-    await decide(approverPage, 'Approve');
+    await submitDecision(approverPage, 'Approve');
     expect(listRelayedMessages(server, outsider)).toEqual([]);
     const [{ scheduledAt }] = await listMail(sender, 'scheduled');
     await server.advanceTime(new Date(scheduledAt) - server.clock.now());
@@ -98,11 +99,7 @@ test('a secure, scheduled mail is rejected, mended, approved, opened by an outsi
     await getInput(page, 'Password').fill(password);
     await getButton(page, 'Open mail').click();
     await expect(getText(page, 'We offer 10 percent off.')).toBeVisible();
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      getButton(page, 'Download terms.txt').click(),
-    ]);
-    expect(await text(await download.createReadStream())).toBe('Net 30');
+    expect(await downloadText(page, getButton(page, 'Download terms.txt'))).toBe('Net 30');
 
     await getInput(page, 'Your reply').fill('Agreed');
     await chooseFile(page, getButton(page, 'Attach files'), createTextFile('signed.txt', 'Sam'));
@@ -116,8 +113,8 @@ test('a secure, scheduled mail is rejected, mended, approved, opened by an outsi
   await expect(getText(senderPage, 'signed.txt')).toBeVisible();
 });
 
-test('a secure mail that was not sent asks for its password again', async ({ server, openApp }) => {
-  const { sender, recipient, password } = await createMailFixture(server);
+test('a secure mail that was not sent asks for its password again', async ({ mail, openApp }) => {
+  const { sender, recipient, password } = mail;
   const page = await openApp(sender);
   await composeMail(page, { to: recipient.name, subject: 'Salary', body: 'Private' });
   await setMailOptions(page, { password });
@@ -129,11 +126,11 @@ test('a secure mail that was not sent asks for its password again', async ({ ser
   await expect(getInput(page, 'Mail password')).toHaveValue('');
 });
 
-test('an outsider with an expired link asks for more time', async ({ server, openApp }) => {
-  const { sender, outsider, password, submitMail, reloadMail } = await createMailFixture(server);
-  const mail = await submitMail({ to: [outsider], secure: true, password, linkDays: 1 });
+test('an outsider with an expired link asks for more time', async ({ server, mail, openApp }) => {
+  const { sender, outsider, password, submitMail, reloadMail } = mail;
+  const sentMail = await submitMail({ to: [outsider], secure: true, password, linkDays: 1 });
   await expect
-    .poll(() => reloadMail(mail))
+    .poll(() => reloadMail(sentMail))
     .toMatchObject({ deliveries: [{ state: 'handedOver' }] });
   await server.advanceTime(DAY_MS);
   const page = await openApp();
@@ -146,9 +143,10 @@ test('an outsider with an expired link asks for more time', async ({ server, ope
 
 test('mail made secure after its first autosave leaves nothing on either device', async ({
   server,
+  mail,
   openApp,
 }) => {
-  const { sender, recipient, password } = await createMailFixture(server);
+  const { sender, recipient, password } = mail;
   const marker = createRandomName('marker');
   const [senderPage, recipientPage] = await Promise.all([openApp(sender), openApp(recipient)]);
   await composeMail(senderPage, { to: recipient.name, subject: 'Salary review', body: marker });

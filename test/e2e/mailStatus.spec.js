@@ -1,10 +1,11 @@
 import { addDaysToDate, getZonedDate } from '@intray/rules/dates.js';
 import { HOUR_MS } from '@intray/rules/limits.js';
+import { expect } from '@playwright/test';
 import { listMail } from '../support/mail.js';
-import { expectAccessible, getButton, getInput, getText, pickDateTime } from './support/actions.js';
-import { expect } from './support/fixtures.js';
-import { sendMailAndSkipUndo } from './support/mailActions.js';
-import { getMailRow, openFolder, test } from './support/mailbox.js';
+import { expectAccessible } from './support/accessibility.js';
+import { getButton, getInput, getText, pickDateTime } from './support/actions.js';
+import { getMailRow, openFolder, sendMailAndSkipUndo } from './support/mailActions.js';
+import { test } from './support/mailFixtures.js';
 
 async function openMail(page, folder) {
   await openFolder(page, folder);

@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { expectAccessible, getButton, getInput, getText, setOffline } from './support/actions.js';
-import { expect } from './support/fixtures.js';
-import { expectFolderSubjects, getMailRow, openFolder, swipeRow, test } from './support/mailbox.js';
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
+import {
+  getButton,
+  getCheckbox,
+  getInput,
+  getRadio,
+  getText,
+  setOffline,
+} from './support/actions.js';
+import { expectFolderSubjects, getMailRow, openFolder, swipeRow } from './support/mailActions.js';
+import { test } from './support/mailFixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const SHORT_SWIPE = 120;
 const FULL_SWIPE = 280;
-
-const getCheckbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const chooseFilter = (page, name) => page.getByRole('radio', { name }).click();
 
 async function trashMail(page, subject) {
   await getCheckbox(page, `Select ${subject}`).click();
@@ -27,13 +34,13 @@ test('chips and the search field narrow the list', async ({ mail, openMailbox })
   await mail.recipient.patch('/mail', { ids: [id], starred: true });
   const page = await openMailbox(mail.recipient);
 
-  await chooseFilter(page, 'Starred');
+  await getRadio(page, 'Starred').click();
   await expect(getMailRow(page, 'Lunch')).toBeVisible();
   await expect(getMailRow(page, 'Quote')).toHaveCount(0);
 
   await getInput(page, 'Search Inbox').fill('견적');
   await expect(getText(page, 'No matching mail')).toBeVisible();
-  await chooseFilter(page, 'All');
+  await getRadio(page, 'All').click();
   await expect(getMailRow(page, 'Quote')).toBeVisible();
   await expect(getMailRow(page, 'Lunch')).toHaveCount(0);
 });
@@ -56,6 +63,7 @@ test('Undo returns a whole conversation that a full swipe trashed', async ({
   const subjects = ['Re: Price list', 'Price list'];
   const page = await openMailbox(mail.recipient);
 
+  await suspendToastTimeouts(page);
   await swipeRow(getMailRow(page, 'Re: Price list'), -FULL_SWIPE);
   await expect(getText(page, 'Nothing in Inbox')).toBeVisible();
   await expectFolderSubjects(mail.recipient, 'trash', subjects, 'threads=false');
@@ -80,7 +88,7 @@ test('selected mail moves to a new folder', async ({ mail, openMailbox }) => {
   await getButton(page, 'New folder').click();
   await getInput(page, 'Name').fill('Customers');
   await getButton(page, 'Create folder').click();
-  await page.getByRole('radio', { name: 'Customers' }).click();
+  await getRadio(page, 'Customers').click();
 
   await expectFolderSubjects(mail.recipient, 'inbox', ['Lunch']);
   await openFolder(page, 'Customers, 2 unread');
@@ -109,6 +117,7 @@ test('offline changes show at once and reach the server later', async ({ mail, o
   await setOffline(page, true);
 
   await getCheckbox(page, 'Star Quote').click();
+  await suspendToastTimeouts(page);
   await trashMail(page, 'Lunch');
   await getButton(page, 'Undo').click();
   await trashMail(page, 'Order');

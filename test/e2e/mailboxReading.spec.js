@@ -1,16 +1,18 @@
-import { text as readText } from 'node:stream/consumers';
 import { CONVERSATION_PAGE_SIZE } from '@intray/rules/mail/limits.js';
+import { expect } from '@playwright/test';
 import { sendComposedMessage } from '../../dev/localServer/smtpClient.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
-  expectAccessible,
   getButton,
   getInput,
+  getSheetButton,
   getText,
-  openTab,
+  openSetting,
   setOffline,
 } from './support/actions.js';
-import { expect } from './support/fixtures.js';
-import { expectFolderSubjects, getMailRow, test } from './support/mailbox.js';
+import { downloadText } from './support/files.js';
+import { expectFolderSubjects, getMailRow } from './support/mailActions.js';
+import { test } from './support/mailFixtures.js';
 
 const sendOutsideMail = (server, { outsider, recipient }, fields) =>
   sendComposedMessage(server.smtpPort, {
@@ -21,17 +23,7 @@ const sendOutsideMail = (server, { outsider, recipient }, fields) =>
     ...fields,
   });
 
-async function chooseMailAction(page, label) {
-  await getButton(page, 'More for this mail').click();
-  await getButton(page.getByRole('dialog'), label).click();
-}
-
-async function openMailSettings(page) {
-  await openTab(page, 'More');
-  await getButton(page, /^Mail settings/).click();
-}
-
-test('quoted history is folded until it is asked for', async ({ mail, openMailbox }) => {
+test('quoted history is collapsed until it is expanded', async ({ mail, openMailbox }) => {
   await mail.submitMail({ body: 'Agreed\n\nOn Monday, Tom wrote:\n> Shall we raise them?' });
   const page = await openMailbox(mail.recipient);
   await getMailRow(page, 'Price list').click();
@@ -105,18 +97,17 @@ test('the original of outside mail can be downloaded', async ({ server, mail, op
   await sendOutsideMail(server, mail);
   const page = await openMailbox(mail.recipient);
   await getMailRow(page, 'Order').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    chooseMailAction(page, 'Download original'),
-  ]);
-  expect(await readText(await download.createReadStream())).toContain('Subject: Order');
+  await getButton(page, 'More for this mail').click();
+  const original = await downloadText(page, getSheetButton(page, 'Download original'));
+  expect(original).toContain('Subject: Order');
 });
 
 test('Block sender files this mail and the next in Junk', async ({ server, mail, openMailbox }) => {
   await sendOutsideMail(server, mail);
   const page = await openMailbox(mail.recipient);
   await getMailRow(page, 'Order').click();
-  await chooseMailAction(page, 'Block sender');
+  await getButton(page, 'More for this mail').click();
+  await getSheetButton(page, 'Block sender').click();
   await getButton(page, 'Block').click();
   await expect(getText(page, 'Nothing in Inbox')).toBeVisible();
 
@@ -127,7 +118,7 @@ test('Block sender files this mail and the next in Junk', async ({ server, mail,
 test('a sender unblocked in More reaches the Inbox again', async ({ server, mail, openApp }) => {
   await mail.recipient.post('/mail/blocked-senders', { address: mail.outsider });
   const page = await openApp(mail.recipient);
-  await openMailSettings(page);
+  await openSetting(page, 'Mail settings');
   await getButton(page, `Unblock ${mail.outsider}`).click();
   await expect(getText(page, 'Nobody is blocked')).toBeVisible();
   await expectAccessible(page);
@@ -139,7 +130,7 @@ test('a sender unblocked in More reaches the Inbox again', async ({ server, mail
 test('a signature set in More is saved', async ({ mail, openApp }) => {
   const signature = 'Tom Reyes\nSales, 서울';
   const page = await openApp(mail.recipient);
-  await openMailSettings(page);
+  await openSetting(page, 'Mail settings');
   await getButton(page, 'Add a signature').click();
   await getInput(page, 'Signature').fill(signature);
   await getButton(page, 'Save signature').click();

@@ -1,6 +1,8 @@
-import { expectAccessible, getButton, getInput, getText, setOffline } from './support/actions.js';
-import { expect } from './support/fixtures.js';
-import { getMailRow, openFolder, test } from './support/mailbox.js';
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
+import { getButton, getInput, getText, setOffline } from './support/actions.js';
+import { getMailRow, openFolder } from './support/mailActions.js';
+import { test } from './support/mailFixtures.js';
 
 const BODY = 'Your new band is B4';
 

@@ -1,17 +1,20 @@
-import { drawShelfPhoto } from '../../dev/sampleCompany/reports/shelfPhoto.js';
+import { expect } from '@playwright/test';
 import {
   createMailFixture,
   listRelayedMessages,
   parseLastRelayedMessage,
 } from '../support/mail.js';
-import { addRecipient, attachFile, getButton, getInput, getText } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
 import {
-  composeMail,
-  createTextFile,
+  addRecipient,
+  getButton,
+  getInput,
+  getText,
+  openComposer,
   openNotification,
-  sendMailAndSkipUndo,
-} from './support/mailActions.js';
+} from './support/actions.js';
+import { attachFile, attachPhoto, createTextFile } from './support/files.js';
+import { test } from './support/fixtures.js';
+import { composeMail, sendMailAndSkipUndo } from './support/mailActions.js';
 
 test('an employee files a report and sends a mail, and a colleague reads both', async ({
   server,
@@ -21,16 +24,11 @@ test('an employee files a report and sends a mail, and a colleague reads both', 
   const [page, colleaguePage] = await Promise.all([openApp(sender), openApp(recipient)]);
 
   await test.step('file a daily report with a photo', async () => {
-    await getButton(page, 'Write').click();
-    await getButton(page, 'Daily report').click();
+    await openComposer(page, 'Daily report');
     await getInput(page, 'Title').fill('Store visits');
     await getInput(page, 'Body').fill('Visited three cafés');
     await addRecipient(page, 'Readers', recipient.name);
-    await attachFile(
-      page,
-      { name: 'shelf.png', mimeType: 'image/png', buffer: drawShelfPhoto() },
-      'Album',
-    );
+    await attachPhoto(page, 'shelf.png');
     await expect(getButton(page, 'Remove shelf.png')).toBeVisible();
     await getButton(page, 'File report').click();
   });

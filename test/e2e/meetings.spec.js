@@ -1,8 +1,11 @@
 import { MAX_PARTICIPANT_COUNT } from '@intray/rules/rooms/limits.js';
+import { expect } from '@playwright/test';
 import { createRoomFixture, getLatestMeeting, joinMeeting } from '../server/rooms/roomFixture.js';
-import { expectAccessible, getButton, getText, setOffline } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
-import { openRoom } from './support/rooms.js';
+import { expectAccessible } from './support/accessibility.js';
+import { getButton, getText, setOffline } from './support/actions.js';
+import { test } from './support/fixtures.js';
+import { openRoom } from './support/roomActions.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const MIN_FRAME_COUNT = 5;
 
@@ -103,6 +106,7 @@ test('Video shows "Connection required" offline', async ({ company, openApp }) =
   await openRoom(page, room.name);
   await expect(getText(page, 'No messages yet')).toBeVisible();
   await setOffline(page, true);
+  await suspendToastTimeouts(page);
   await getButton(page, 'Video').click();
   await expect(getText(page, 'Connection required')).toBeVisible();
 });

@@ -1,25 +1,27 @@
+import { expect } from '@playwright/test';
 import { listMailedCodes } from '../support/passwordCodes.js';
 import { createRandomName } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
-  expectAccessible,
   getButton,
   getInput,
+  getSwitch,
   getText,
+  openComposer,
   openModule,
+  openSetting,
   setOffline,
   signIn,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
-import { openSetting } from './support/settings.js';
+import { test } from './support/fixtures.js';
 
 test('the next person on the device sees nothing of the last one', async ({ company, openApp }) => {
   const [mina, tom] = [await company.addMember('Mina Seo'), await company.addMember('Tom Reyes')];
   await company.admin.post('/notes', { recipientIds: [mina.id], body: 'Confidential raise' });
   const page = await openApp(mina);
-  await getButton(page, 'Write').click();
-  await getButton(page, 'Note').click();
-  await page.locator('textarea:visible').fill('Confidential draft');
+  await openComposer(page, 'Note');
+  await getInput(page, 'Note').fill('Confidential draft');
   await getButton(page, 'Back').click();
   await openModule(page, 'Notes');
   await expect(getText(page, 'Confidential raise')).toBeVisible();
@@ -44,7 +46,7 @@ test('a module muted offline is muted on the server after reconnecting', async (
   const page = await openApp(company.admin);
   await openSetting(page, 'Notification preferences');
   await setOffline(page, true);
-  await page.getByRole('switch', { name: 'Projects' }).uncheck();
+  await getSwitch(page, 'Projects').uncheck();
   await expectAccessible(page);
   await setOffline(page, false);
   await expect

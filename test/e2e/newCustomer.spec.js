@@ -1,20 +1,22 @@
+import { expect } from '@playwright/test';
 import { startServerProcess } from '../../dev/localServer/serverProcess.js';
 import { runCreateCompany } from '../support/createCompanyCommand.js';
 import { listMailedCodes } from '../support/passwordCodes.js';
 import { createRandomName, createTestEnvironment } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  chooseFile,
-  expectAccessible,
   getButton,
   getInput,
   getText,
+  openComposer,
+  openSetting,
   openTab,
   submitSignIn,
 } from './support/actions.js';
-import { test as base, expect } from './support/fixtures.js';
-import { openSetting } from './support/settings.js';
+import { chooseFile } from './support/files.js';
+import { test as base } from './support/fixtures.js';
 
 // Here `server` is the production process, on a database that only `company:create` has filled.
 const test = base.extend({
@@ -32,6 +34,8 @@ const test = base.extend({
     },
     { scope: 'worker' },
   ],
+  // That process has no adjustable clock.
+  resetServerClock: async ({}, use) => use(),
 });
 
 test('a new customer imports two members, who sign in and file a report', async ({
@@ -96,8 +100,7 @@ async function replaceFirstPassword(page, login) {
 }
 
 async function fileReport(page) {
-  await getButton(page, 'Write').click();
-  await getButton(page, 'Daily report').click();
+  await openComposer(page, 'Daily report');
   await getInput(page, 'Body').fill('My first day');
   await addRecipient(page, 'Readers', 'Ada');
   await getButton(page, 'File report').click();

@@ -1,18 +1,22 @@
 import { getZonedDateTime } from '@intray/rules/dates.js';
 import { MINUTE_MS } from '@intray/rules/limits.js';
+import { expect } from '@playwright/test';
 import { createRandomPin, setRandomPin, WRONG_PIN } from '../support/notes.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  attachFile,
-  expectAccessible,
   getButton,
   getInput,
+  getRadio,
+  getSwitch,
   getText,
   openModule,
   pickDateTime,
   setOffline,
 } from './support/actions.js';
-import { expect, test as base } from './support/fixtures.js';
+import { attachFile, createTextFile } from './support/files.js';
+import { test as base } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 const BODY = 'Cupping at three';
 const BODY_PATTERN = new RegExp(BODY);
@@ -33,7 +37,7 @@ async function composeNote(page, recipient) {
 
 async function pickSendTime(page, { timeZone }, delayMinutes) {
   const { date, time } = getZonedDateTime(Date.now() + delayMinutes * MINUTE_MS, timeZone);
-  await page.getByRole('switch', { name: 'Scheduled' }).check();
+  await getSwitch(page, 'Scheduled').check();
   await pickDateTime(page, 'Send date', date);
   await pickDateTime(page, 'Send time', time);
 }
@@ -58,7 +62,7 @@ async function submitPin(page, pin) {
 
 async function enableBiometrics(page, pin) {
   page.on('dialog', (dialog) => dialog.accept());
-  await page.getByRole('switch', { name: 'Use biometrics next time' }).check();
+  await getSwitch(page, 'Use biometrics next time').check();
   await submitPin(page, pin);
   await expect(getText(page, BODY)).toBeVisible();
   await reopenSecureNote(page);
@@ -82,7 +86,7 @@ test('Acceptance check 3: Scheduled note', async ({
 
   await pickSendTime(page, company, 10);
   await getButton(page, 'Schedule').click();
-  await page.getByRole('radio', { name: 'Scheduled' }).click();
+  await getRadio(page, 'Scheduled').click();
   await expect(getButton(page, BODY_PATTERN)).toContainText('Seoul time');
 
   await server.advanceTime(5 * MINUTE_MS);
@@ -103,15 +107,11 @@ test("opening a note clears Home's unread count", async ({ sender, recipient, op
   await expect(getButton(page, 'Unread notes: 0')).toBeVisible();
 });
 
-test('a note written offline goes once on reconnect', async ({ sender, recipient, openApp }) => {
+test('a note written offline is sent once on reconnect', async ({ sender, recipient, openApp }) => {
   const page = await openApp(sender);
   await composeNote(page, recipient);
   await setOffline(page, true);
-  await attachFile(page, {
-    name: 'beans.txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from('Guji'),
-  });
+  await attachFile(page, createTextFile('beans.txt', 'Guji'));
   await expect(getText(page, 'beans.txt')).toBeVisible();
   await getButton(page, 'Send').click();
   await expect(getText(page, 'Waiting to send')).toBeVisible();
@@ -136,6 +136,7 @@ test('a slow send does not close the screen opened meanwhile', async ({
   }
   await page.route('**/notes', openAnotherComposer, { times: 1 });
 
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send').click();
   await expect(getText(page, 'Note sent')).toBeVisible();
   await expect(getInput(page, 'Note')).toBeVisible();
@@ -158,7 +159,7 @@ test('a refused queued note shows why and keeps its text', async ({
 
   await setOffline(page, false);
   await getButton(page, /Not sent.*at least 5 minutes from now/).click();
-  await page.getByRole('switch', { name: 'Scheduled' }).uncheck();
+  await getSwitch(page, 'Scheduled').uncheck();
   await getButton(page, 'Send').click();
   await expect.poll(() => listInbox(recipient)).toMatchObject([{ body: BODY }]);
 });
@@ -200,6 +201,7 @@ test('a PIN reset elsewhere ends biometric unlock', async ({ sender, recipient, 
   const page = await openSecureNote({ sender, recipient, openApp });
   await enableBiometrics(page, pin);
   await setRandomPin(recipient);
+  await suspendToastTimeouts(page);
   await getButton(page, 'Unlock with biometrics').click();
   await expect(getText(page, 'Your PIN has changed')).toBeVisible();
   await expect(getButton(page, 'Unlock with biometrics')).toBeHidden();

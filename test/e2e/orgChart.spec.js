@@ -1,12 +1,16 @@
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  expectAccessible,
   getButton,
+  getCheckbox,
   getInput,
+  getRadio,
   getText,
   openModule,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 async function openColleagueProfile(company, openApp) {
   const sales = await company.addUnit({ name: 'Sales' });
@@ -24,6 +28,7 @@ const denyPermission = (page, name) =>
 test('Acceptance check 8: No phone permission', async ({ company, openApp }) => {
   const page = await openColleagueProfile(company, openApp);
   await denyPermission(page, 'phone');
+  await suspendToastTimeouts(page);
   await getButton(page, 'Call').click();
   await expect(getText(page, 'opens the dialer with 01000001120')).toBeVisible();
   await expect(getButton(page, 'Call')).toBeVisible();
@@ -33,6 +38,7 @@ test('a refused contacts permission gives a toast that says why', async ({ compa
   const page = await openColleagueProfile(company, openApp);
   await expectAccessible(page);
   await denyPermission(page, 'contacts');
+  await suspendToastTimeouts(page);
   await getButton(page, 'Save contact').click();
   await expect(getText(page, 'Intray has no access to your contacts')).toBeVisible();
 });
@@ -47,7 +53,7 @@ test('a group made from a profile is offered in a recipient field', async ({
   await getInput(page, 'Name').fill('Lunch club');
   await addRecipient(page, 'People', 'Ada Admin');
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('checkbox', { name: 'Lunch club' })).toBeChecked();
+  await expect(getCheckbox(page, 'Lunch club')).toBeChecked();
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Send mail').click();
@@ -59,7 +65,7 @@ test('a group is renamed, then deleted', async ({ company, openApp }) => {
   await company.admin.post('/org/groups', { name: 'Lunch club' });
   const page = await openApp(company.admin);
   await openModule(page, 'Org chart');
-  await page.getByRole('radio', { name: 'My Groups' }).click();
+  await getRadio(page, 'My Groups').click();
   await getButton(page, /^Lunch club/).click();
   await getButton(page, 'Group options').click();
   await getButton(page, /^Rename/).click();

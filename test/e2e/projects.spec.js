@@ -1,17 +1,23 @@
 import { getZonedDate, toInstant } from '@intray/rules/dates.js';
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  expectAccessible,
   getButton,
+  getCheckbox,
   getInput,
+  getRadio,
   getText,
   openModule,
+  openNotification,
   openTab,
   pickDateTime,
   pickSuggestion,
+  selectOption,
   setOffline,
 } from './support/actions.js';
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 async function createProject(member, tasks, memberIds = []) {
   const { id } = await member.post('/projects', { name: 'Spring expo', memberIds });
@@ -25,7 +31,7 @@ async function openProject(page) {
   await expect(getButton(page, 'Add task')).toBeVisible();
 }
 
-const getDoneCheckbox = (page, title) => page.getByRole('checkbox', { name: `Done: ${title}` });
+const getDoneCheckbox = (page, title) => getCheckbox(page, `Done: ${title}`);
 
 test('Acceptance check 9: Project progress', async ({ company, openApp }) => {
   const path = await createProject(company.admin, [
@@ -57,8 +63,7 @@ test('a member creates a project and assigns its first task', async ({ company, 
 
   await getButton(page, 'Add task').click();
   await getInput(page, 'Title').fill('Order cups');
-  await getButton(page, /^Assignee: /).click();
-  await page.getByRole('radio', { name: 'Mina Seo' }).click();
+  await selectOption(page, 'Assignee', 'Mina Seo');
   await pickDateTime(page, 'Due date', '2099-03-05');
   await expectAccessible(page);
   await getButton(page, 'Save task').click();
@@ -116,17 +121,20 @@ test('editing a task keeps the change that a colleague made meanwhile', async ({
   await getInput(page, 'Title').fill('Order lids');
 
   await colleague.patch(`${path}/tasks/${(await getTask()).id}`, { status: 'doing' });
-  await expect(page.getByRole('radio', { name: 'Doing' })).toBeChecked();
+  await expect(getRadio(page, 'Doing')).toBeChecked();
   await getButton(page, 'Save').click();
   await expect.poll(getTask).toMatchObject({ title: 'Order lids', status: 'doing' });
 });
 
-test('a mention in a comment leads the colleague to the comment', async ({ company, openApp }) => {
+test('a mention in a comment opens that comment for the colleague', async ({
+  company,
+  openApp,
+}) => {
   const colleague = await company.addMember('Mina Seo');
   await createProject(company.admin, [], [colleague.id]);
   const page = await openApp(company.admin);
   await openProject(page);
-  await page.getByRole('radio', { name: 'Comments' }).click();
+  await getRadio(page, 'Comments').click();
   await getInput(page, 'Write a comment').pressSequentially('Cups are late @Mi');
   await pickSuggestion(page, 'Mina Seo');
   await getButton(page, 'Send').click();
@@ -134,8 +142,7 @@ test('a mention in a comment leads the colleague to the comment', async ({ compa
   await expectAccessible(page);
 
   const colleaguePage = await openApp(colleague);
-  await openTab(colleaguePage, 'Notifications');
-  await getButton(colleaguePage, /mentioned you in Spring expo/).click();
+  await openNotification(colleaguePage, 'mentioned you in Spring expo');
   await expect(getText(colleaguePage, /^Cups are late @Mina Seo/)).toBeVisible();
 });
 
@@ -143,7 +150,7 @@ test('text typed while a comment is being sent is kept', async ({ company, openA
   await createProject(company.admin, []);
   const page = await openApp(company.admin);
   await openProject(page);
-  await page.getByRole('radio', { name: 'Comments' }).click();
+  await getRadio(page, 'Comments').click();
   const input = getInput(page, 'Write a comment');
   await page.route('**/comments', async (route) => {
     await input.fill('Cups are late. So are lids.');
@@ -155,18 +162,19 @@ test('text typed while a comment is being sent is kept', async ({ company, openA
   await expect(input).toHaveValue('So are lids.');
 });
 
-test('a comment edited after a lost response is not taken for a repeat', async ({
+test('a comment edited after a lost response is not treated as a duplicate', async ({
   company,
   openApp,
 }) => {
   const path = await createProject(company.admin, []);
   const page = await openApp(company.admin);
   await openProject(page);
-  await page.getByRole('radio', { name: 'Comments' }).click();
+  await getRadio(page, 'Comments').click();
   const loseResponse = async (route) =>
     route.fulfill({ response: await route.fetch(), status: 504 });
   await page.route('**/comments', loseResponse, { times: 1 });
   await getInput(page, 'Write a comment').fill('Cups are late');
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send').click();
   await expect(getText(page, /^Not sent/)).toBeVisible();
 

@@ -1,17 +1,19 @@
+import { expect } from '@playwright/test';
 import { readSheet } from 'read-excel-file/node';
 import { listNotificationTexts } from '../support/notifications.js';
 import { fileOccasional } from '../support/salesTeam.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
   addRecipient,
-  expectAccessible,
   getButton,
   getInput,
   getText,
   openModule,
   openTab,
+  selectOption,
   setOffline,
 } from './support/actions.js';
-import { expect, openOccasionalReport, test } from './support/reportFixtures.js';
+import { openOccasionalReport, test } from './support/reportFixtures.js';
 
 const countConfirmed = async (reader) =>
   (await reader.get('/reports')).items.filter((report) => report.confirmedAt).length;
@@ -95,8 +97,7 @@ test('a list filtered by author exports the same reports', async ({ team, openTe
   const page = await openTeamApp(team.head);
   await openModule(page, 'Reports');
   await getButton(page, 'Filters').click();
-  await getButton(page, 'Author: Anyone').click();
-  await page.getByRole('radio', { name: 'Tom' }).click();
+  await selectOption(page, 'Author', 'Tom');
   await getButton(page, 'Apply').click();
   await expect(getText(page, '100 KRW')).toHaveCount(1);
 

@@ -1,15 +1,23 @@
-import { expectAccessible, getButton, getInput, getText, openTab } from './support/actions.js';
-import { expect, test } from './support/reportFixtures.js';
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.js';
+import {
+  getButton,
+  getCheckbox,
+  getInput,
+  getSwitch,
+  getText,
+  openSetting,
+  openTab,
+} from './support/actions.js';
+import { test } from './support/reportFixtures.js';
 
 test('an administrator makes a form a duty of a unit', async ({ team, openTeamApp }) => {
   const page = await openTeamApp(team.admin);
-  await openTab(page, 'More');
-  await getText(page, /^Admin$/).click();
-  await getText(page, 'Report forms').click();
+  await openSetting(page, 'Admin', 'Report forms');
   await getButton(page, 'New form').click();
   await getInput(page, 'Form name').fill('Van check');
-  await page.getByRole('switch', { name: 'Duty' }).click();
-  await page.getByRole('checkbox', { name: 'Sales › Busan' }).click();
+  await getSwitch(page, 'Duty').click();
+  await getCheckbox(page, 'Sales › Busan').click();
   await getButton(page, 'Add field').click();
   await getInput(page, 'Field name').fill('Distance');
   await getButton(page, 'Done').click();
@@ -21,11 +29,10 @@ test('an administrator makes a form a duty of a unit', async ({ team, openTeamAp
   expect(duties.map((duty) => duty.formName)).toEqual(['Daily sales', 'Van check']);
 });
 
-test('away dates take the due report off Home', async ({ team, openTeamApp }) => {
+test('away dates remove the due report from Home', async ({ team, openTeamApp }) => {
   const page = await openTeamApp(team.mina);
   await expect(getText(page, "Today's report is due")).toBeVisible();
-  await openTab(page, 'More');
-  await getText(page, 'Away dates').click();
+  await openSetting(page, 'Away dates');
   await getButton(page, 'Add dates').click();
   await getButton(page, 'Save').click();
   await expect(getText(page, '1 day')).toBeVisible();

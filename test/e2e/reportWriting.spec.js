@@ -1,19 +1,22 @@
 import { DAY_MS } from '@intray/rules/limits.js';
-import { drawShelfPhoto } from '../../dev/sampleCompany/reports/shelfPhoto.js';
+import { expect } from '@playwright/test';
 import { fileOccasional } from '../support/salesTeam.js';
 import { createRandomName } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { expectAccessible } from './support/accessibility.js';
 import {
-  attachFile,
-  expectAccessible,
   getButton,
+  getConfirmationButton,
   getInput,
+  getRadio,
   getText,
   openModule,
   pickDateTime,
   setOffline,
 } from './support/actions.js';
-import { expect, openOccasionalReport, test } from './support/reportFixtures.js';
+import { attachPhoto } from './support/files.js';
+import { openOccasionalReport, test } from './support/reportFixtures.js';
+import { suspendToastTimeouts } from './support/toasts.js';
 
 async function startDaily(page, sales) {
   await getText(page, "Today's report is due").click();
@@ -47,8 +50,8 @@ test('a reader is notified at once and opens the photo', async ({ team, openTeam
   const readerPage = await openTeamApp(team.head);
   const page = await openTeamApp(team.mina);
   await startDaily(page, '5');
-  const photo = { name: 'shelf.png', mimeType: 'image/png', buffer: drawShelfPhoto() };
-  await attachFile(page, photo, 'Album');
+  await attachPhoto(page, 'shelf.png');
+  await suspendToastTimeouts(readerPage);
   await getButton(page, 'File report').click();
   await getButton(readerPage, 'Open').click();
   await getButton(readerPage, 'Open photo').click();
@@ -79,7 +82,7 @@ test('a second daily is offered as a revision that keeps both texts', async ({
   await getButton(page, 'File report').click();
   await getButton(page, 'Save revision').click();
   await getButton(page, /Afternoon round/).click();
-  await page.getByRole('radio', { name: 'History' }).click();
+  await getRadio(page, 'History').click();
   await expect(getText(page, 'Morning round')).toBeVisible();
 });
 
@@ -96,7 +99,7 @@ test('"Start from my last report" leaves what was typed in Drafts', async ({
   expect((await team.mina.get(`/reports/drafts/${id}`)).values.sales).toBe('42');
 });
 
-test('a report filed offline survives a restart and goes with one tap', async ({
+test('a report filed offline survives a restart and is sent with one tap', async ({
   team,
   openTeamApp,
 }) => {
@@ -115,7 +118,7 @@ test('a draft is finished on another device', async ({ team, openTeamApp }) => {
   await startDaily(await openTeamApp(team.mina), '31');
   const page = await openTeamApp(team.mina);
   await openModule(page, 'Reports');
-  await page.getByRole('radio', { name: 'Drafts' }).click();
+  await getRadio(page, 'Drafts').click();
   await getText(page, 'Daily sales, Mar 4').click();
   await getButton(page, 'File report').click();
   await expect(getText(page, 'No daily drafts')).toBeVisible();
@@ -163,7 +166,7 @@ test('a withdrawn report can be written again', async ({ team, openTeamApp }) =>
   await openOccasionalReport(page, 'Site visit');
   await getButton(page, 'Report options').click();
   await getButton(page, 'Withdraw').click();
-  await getButton(page.getByRole('alertdialog'), 'Withdraw').click();
+  await getConfirmationButton(page, 'Withdraw').click();
   await getButton(page, 'Write it again').click();
   await getButton(page, 'File report').click();
   expect((await getNewestReport(team.head)).body).toBe('All is well');

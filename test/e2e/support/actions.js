@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
 
 // Covered screens stay mounted, so text is looked up among visible elements only.
 export const getText = (page, text) => page.getByText(text).filter({ visible: true });
@@ -9,6 +8,17 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 
 export const getInput = (page, label) =>
   page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible'));
+
+export const getRadio = (page, name) => page.getByRole('radio', { name });
+
+export const getSwitch = (page, name) => page.getByRole('switch', { name });
+
+/** A string `name` must match exactly. */
+export const getCheckbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
+
+export const getSheetButton = (page, name) => getButton(page.getByRole('dialog'), name);
+
+export const getConfirmationButton = (page, name) => getButton(page.getByRole('alertdialog'), name);
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -30,6 +40,29 @@ export async function openModule(page, label) {
   await getButton(page, new RegExp(`^${label}(,|$)`)).click();
 }
 
+/** Opens More, then follows the rows with `titles`, as in ('Admin', 'Units'). */
+export async function openSetting(page, ...titles) {
+  await openTab(page, 'More');
+  for (const title of titles) await getButton(page, new RegExp(`^${title}`)).click();
+}
+
+/** Opens a composer, such as 'Daily report', from Home's Write menu. */
+export async function openComposer(page, label) {
+  await openTab(page, 'Home');
+  await getButton(page, 'Write').click();
+  await getSheetButton(page, label).click();
+}
+
+export async function openNotification(page, text) {
+  await openTab(page, 'Notifications');
+  await page.getByRole('button', { name: text }).first().click();
+}
+
+export async function selectOption(page, fieldLabel, optionName) {
+  await getButton(page, new RegExp(`^${fieldLabel}: `)).click();
+  await getRadio(page, optionName).click();
+}
+
 export async function addRecipient(page, fieldLabel, name) {
   await getInput(page, fieldLabel).fill(name);
   await pickSuggestion(page, name);
@@ -37,17 +70,6 @@ export async function addRecipient(page, fieldLabel, name) {
 
 export const pickSuggestion = (page, name) =>
   page.getByRole('group', { name: 'Suggestions' }).getByRole('button', { name }).first().click();
-
-/** `file` is `{name, mimeType, buffer}`; `source` is 'Files' or 'Album'. */
-export async function attachFile(page, file, source = 'Files') {
-  await getButton(page, 'Attach files or photos').click();
-  await chooseFile(page, getButton(page, source), file);
-}
-
-export async function chooseFile(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
-  await chooser.setFiles(file);
-}
 
 /** Sets the date or time field `label` to a YYYY-MM-DD or HH:mm `value`. */
 export async function pickDateTime(page, label, value) {
@@ -59,23 +81,4 @@ export async function pickDateTime(page, label, value) {
 export async function setOffline(page, isOffline) {
   await page.context().setOffline(isOffline);
   await expect(getText(page, /^Offline$/)).toHaveCount(isOffline ? 1 : 0);
-}
-
-/** Fails if axe finds a serious or critical accessibility violation on the current screen. */
-export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
-    const fades = document
-      .getAnimations()
-      .filter(({ effect }) => effect.getTiming().iterations === 1);
-    await Promise.allSettled(fades.map((animation) => animation.finished));
-    // react-native-web removes the role of a modal that another covers, but keeps `aria-modal`.
-    const selector = ':not([aria-modal]), [role]';
-    globalThis.axe.configure({ rules: [{ id: 'aria-allowed-attr', selector }] });
-    return (await globalThis.axe.run({ resultTypes: ['violations'], iframes: false })).violations;
-  });
-  const descriptions = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
-  expect(descriptions).toEqual([]);
 }

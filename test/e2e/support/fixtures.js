@@ -3,8 +3,6 @@ import { startTestServer } from '../../support/testServer.js';
 import { signIn } from './actions.js';
 import { serveBrowserBuild } from './browserBuild.js';
 
-export { expect };
-
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 // Chromium itself logs refused and failed requests, which many tests cause on purpose.
 const NETWORK_MESSAGE_PATTERN = /^Failed to load resource|^WebSocket connection to/;
@@ -34,10 +32,16 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  company: async ({ server }, use) => {
-    await server.setTime(new Date());
-    await use(await server.createCompany());
-  },
+  // A worker's tests share one server, and some of them move its clock.
+  resetServerClock: [
+    async ({ server }, use) => {
+      await server.setTime(new Date());
+      await use();
+    },
+    { auto: true },
+  ],
+
+  company: async ({ server }, use) => use(await server.createCompany()),
 
   openApp: async ({ browser, server, appUrl }, use) => {
     const contexts = [];

@@ -1,18 +1,20 @@
 import { SECOND_MS } from '@intray/rules/limits.js';
 import { UNDO_SEND_SECONDS } from '@intray/rules/mail/limits.js';
 import { expect } from '@playwright/test';
-import { getButton, getInput, getText, openTab } from './actions.js';
-
-export const createTextFile = (name, content) => ({
-  name,
-  mimeType: 'text/plain',
-  buffer: Buffer.from(content),
-});
+import { listMail } from '../../support/mail.js';
+import {
+  getButton,
+  getInput,
+  getRadio,
+  getSheetButton,
+  getSwitch,
+  getText,
+  openComposer,
+} from './actions.js';
+import { suspendToastTimeouts } from './toasts.js';
 
 export async function composeMail(page, { to, subject, body }) {
-  await openTab(page, 'Home');
-  await getButton(page, 'Write').click();
-  await getButton(page.getByRole('dialog'), 'Mail').click();
+  await openComposer(page, 'Mail');
   await getInput(page, 'To').fill(to);
   await getInput(page, 'To').press('Enter');
   await getInput(page, 'Subject').fill(subject);
@@ -22,25 +24,47 @@ export async function composeMail(page, { to, subject, body }) {
 export async function setMailOptions(page, { password, isScheduled, approverName }) {
   await getButton(page, /^Options: /).click();
   if (password) {
-    await page.getByRole('switch', { name: 'Secure' }).click();
+    await getSwitch(page, 'Secure').click();
     await getInput(page, 'Mail password').fill(password);
   }
-  if (isScheduled) await page.getByRole('switch', { name: 'Scheduled' }).click();
+  if (isScheduled) await getSwitch(page, 'Scheduled').click();
   if (approverName) {
-    await page.getByRole('switch', { name: 'Requires approval' }).click();
-    await page.getByRole('radio', { name: approverName }).click();
+    await getSwitch(page, 'Requires approval').click();
+    await getRadio(page, approverName).click();
   }
   await getButton(page, 'Done').click();
 }
 
 /** Taps Send and skips the time in which it could be undone. */
 export async function sendMailAndSkipUndo(page, server) {
+  await suspendToastTimeouts(page);
   await getButton(page, 'Send').click();
   await expect(getText(page, 'Mail is on its way')).toBeVisible();
   await server.advanceTime(UNDO_SEND_SECONDS * SECOND_MS);
 }
 
-export async function openNotification(page, text) {
-  await openTab(page, 'Notifications');
-  await page.getByRole('button', { name: text }).first().click();
+export const getMailRow = (page, subject) => page.getByRole('button', { name: `, ${subject},` });
+
+export async function openFolder(page, name) {
+  await getButton(page, 'Open folders').click();
+  await getSheetButton(page, new RegExp(`^${name}(,|$)`)).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Drags `row` sideways by `distance` pixels; a negative one goes to the left. */
+export async function swipeRow(row, distance) {
+  const { mouse } = row.page();
+  const { x, y, width, height } = await row.boundingBox();
+  const startX = distance > 0 ? x + 10 : x + width - 60;
+  await mouse.move(startX, y + height / 2);
+  await mouse.down();
+  await mouse.move(startX + distance, y + height / 2, { steps: 16 });
+  await mouse.up();
+}
+
+/** Waits until the server lists exactly `subjects` in `folder` of `member`. */
+export async function expectFolderSubjects(member, folder, subjects, query) {
+  const listSubjects = async () =>
+    (await listMail(member, folder, query)).map((row) => row.subject);
+  await expect.poll(listSubjects).toEqual(subjects);
 }

@@ -1,15 +1,11 @@
+import { expect } from '@playwright/test';
 import { createSalesTeam } from '../../support/salesTeam.js';
 import { getInput, getText, openModule, openTab, signIn } from './actions.js';
-import { test as base, expect } from './fixtures.js';
-
-export { expect };
+import { test as base } from './fixtures.js';
 
 /** `team` is a `createSalesTeam` company. `openTeamApp` is `openApp` with the server's clock. */
 export const test = base.extend({
-  team: async ({ server }, use) => {
-    await use(await createSalesTeam(server));
-    await server.setTime(new Date());
-  },
+  team: async ({ server }, use) => use(await createSalesTeam(server)),
 
   openTeamApp: async ({ server, openApp }, use) => {
     await use(async (member, contextOptions) => {

@@ -81,14 +81,13 @@ export function defineDraftKind({
     }
   }
 
-  /** Deletes the device's copy after any save in flight. Resolves to the deleted draft, if any. */
+  /** Deletes the device's copy after any save in flight. */
   const discardDraft = (id) => runExclusively(id, () => deleteLocalDraft(id));
 
   async function deleteLocalDraft(id) {
     const draft = getDraft(kind, id);
     await removeDraft(kind, id);
     releaseAttachments(draft?.values.attachments ?? []);
-    return draft;
   }
 
   /** Moves `values` to a draft with a new id, which it returns. The server's copy stays as it is. */

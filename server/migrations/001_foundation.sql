@@ -141,7 +141,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (recipient_id, created_at, sequence);
 CREATE INDEX ON notifications (recipient_id, module, created_at, sequence);
-CREATE INDEX ON notifications (recipient_id) WHERE NOT read;
+CREATE INDEX ON notifications (recipient_id, source_id) WHERE NOT read;
 CREATE INDEX ON notifications (source_id);
 
 CREATE TABLE comments (

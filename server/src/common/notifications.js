@@ -34,9 +34,11 @@ export async function deleteNotifications(tx, sourceId, recipientIds) {
 
 /** Marks the notifications of `member` as read: those with `ids` or `sourceIds`, or else all. */
 export async function markNotificationsRead(tx, member, { ids, sourceIds } = {}) {
-  const changedCount = await tx.db.execute(sql`
+  const update = sql`
     UPDATE notifications SET read = true WHERE recipient_id = ${member.id} AND NOT read
       ${ids ? sql`AND id = ANY (${ids})` : empty}
-      ${sourceIds ? sql`AND source_id = ANY (${sourceIds})` : empty}`);
+      ${sourceIds ? sql`AND source_id = ANY (${sourceIds})` : empty}`;
+  // A plan for the average member would scan all the unread notifications of a busy one.
+  const changedCount = await tx.db.execute(update, { prepare: false });
   if (changedCount > 0) publishToMembers(tx, [member.id], 'notification.changed');
 }

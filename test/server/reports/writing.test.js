@@ -20,7 +20,7 @@ const uploadPhoto = (member) => member.uploadFile({ name: 'shelf.png', content: 
 const saveDraft = (author, id, fields) =>
   author.put(`/reports/drafts/${id}`, { type: 'occasional', body: 'Half done', ...fields });
 
-test("a report with only the basic fields comes back as it was sent", async () => {
+test('a report with only the basic fields comes back as it was sent', async () => {
   const input = {
     type: 'daily',
     title: '일일 보고',

@@ -53,7 +53,7 @@ test('a generated new password opens the mail, and the sender sees who opened it
   await getButton(page, 'Generate a password').click();
   const password = await getInput(page, 'Mail password').inputValue();
   await getButton(page, 'Set password').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getInput(page, 'Mail password')).toHaveCount(0);
 
   await mail.recipient.post(`/mail/${id}/unlock`, { password });
   await expect(getText(page, /^Opened /)).toBeVisible();

@@ -13,7 +13,7 @@ export function startBrowserApp({ port, serverUrl }) {
   });
 
   async function waitUntilBundled() {
-    process.stdout.write('Bundling the app; the first time takes about a minute ');
+    console.log('Bundling the app; the first time takes about a minute');
     const progressTimer = setInterval(() => process.stdout.write('.'), PROGRESS_INTERVAL_MS);
     try {
       const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchIndexPage());
